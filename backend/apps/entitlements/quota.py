@@ -1,0 +1,121 @@
+"""The monthly topic quota, counted per installation and per user."""
+
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import datetime
+
+from django.db import transaction
+from django.db.models import Q
+from django.utils import timezone
+
+from apps.accounts.callers import Caller
+from apps.accounts.models import Installation, User
+from apps.core.errors import InvalidTokenError
+from apps.entitlements.errors import QuotaExceededError
+from apps.entitlements.models import Entitlement, Plan, Purchase
+from apps.updates.notifications import notify_entitlement_changed
+
+FREE_TOPIC_LIMIT = 5
+
+
+@dataclass(frozen=True)
+class EntitlementStatus:
+    plan: Plan
+    expires_at: datetime | None
+    topics_used: int
+    month_key: str
+
+
+def get_current_month_key() -> str:
+    """Return the current month in Europe/Paris, as YYYY-MM."""
+    return f"{timezone.localdate():%Y-%m}"
+
+
+def get_entitlement_status(*, caller: Caller) -> EntitlementStatus:
+    return _read_status(installation_digest=caller.installation_digest, user=caller.user)
+
+
+def check_topic_quota(*, caller: Caller) -> None:
+    """Raise QuotaExceededError at the cap. Takes no lock: use it to refuse before costly work."""
+    _check_status(get_entitlement_status(caller=caller))
+
+
+@dataclass(frozen=True)
+class LockedQuota:
+    installation: Installation
+    user: User | None
+    entitlements: list[Entitlement]
+
+    def consume_topic(self) -> None:
+        """Count one topic for the installation and the user, or raise QuotaExceededError."""
+        status = _read_status(installation_digest=self.installation.id_digest, user=self.user)
+        _check_status(status)
+        for entitlement in self.entitlements:
+            topics_used = _count_topics([entitlement], status.month_key) + 1
+            _save_count(entitlement, topics_used=topics_used, month_key=status.month_key)
+        if self.user is not None:
+            notify_entitlement_changed(user_id=self.user.id)
+
+
+@contextmanager
+def lock_topic_quota(*, installation: Installation, user: User | None) -> Iterator[LockedQuota]:
+    """Open a transaction that locks the user's counter, then the installation's."""
+    with transaction.atomic():
+        # The user's lock also excludes a concurrent account deletion.
+        if user is not None and not User.objects.select_for_update(no_key=True).filter(id=user.id):
+            raise InvalidTokenError
+
+        owners = [{"user": user}] if user else []
+        rows = Entitlement.objects.select_for_update()
+        entitlements = [
+            rows.get_or_create(**owner, defaults={"month_key": get_current_month_key()})[0]
+            for owner in [*owners, {"installation": installation}]
+        ]
+        yield LockedQuota(installation=installation, user=user, entitlements=entitlements)
+
+
+def merge_topic_count(*, installation: Installation, user: User) -> None:
+    """Raise the user's count to the installation's, at sign-in."""
+    with lock_topic_quota(installation=installation, user=user) as quota:
+        month_key = get_current_month_key()
+        topics_used = _count_topics(quota.entitlements, month_key)
+        _save_count(quota.entitlements[0], topics_used=topics_used, month_key=month_key)
+
+
+def reset_past_month_counts() -> None:
+    month_key = get_current_month_key()
+    Entitlement.objects.filter(month_key__lt=month_key).update(month_key=month_key, topics_used=0)
+
+
+def _read_status(*, installation_digest: str, user: User | None) -> EntitlementStatus:
+    # A scalar subquery, unlike a join, lets PostgreSQL use both indexes for the OR.
+    installation_id = Installation.objects.filter(id_digest=installation_digest).values("id")[:1]
+    is_owned = Q(installation=installation_id)
+    if user is not None:
+        is_owned |= Q(user=user)
+
+    month_key = get_current_month_key()
+    purchases = Purchase.objects.filter(is_owned, expires_at__gt=timezone.now())
+    purchase = purchases.order_by("-expires_at").first()
+    return EntitlementStatus(
+        plan=Plan(purchase.plan) if purchase else Plan.FREE,
+        expires_at=purchase.expires_at if purchase else None,
+        topics_used=_count_topics(Entitlement.objects.filter(is_owned), month_key),
+        month_key=month_key,
+    )
+
+
+def _check_status(status: EntitlementStatus) -> None:
+    if status.plan == Plan.FREE and status.topics_used >= FREE_TOPIC_LIMIT:
+        raise QuotaExceededError
+
+
+def _count_topics(entitlements: Iterable[Entitlement], month_key: str) -> int:
+    return max((row.topics_used for row in entitlements if row.month_key == month_key), default=0)
+
+
+def _save_count(entitlement: Entitlement, *, topics_used: int, month_key: str) -> None:
+    entitlement.topics_used = topics_used
+    entitlement.month_key = month_key
+    entitlement.save(update_fields=["topics_used", "month_key", "updated_at"])

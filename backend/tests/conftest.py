@@ -1,0 +1,39 @@
+from uuid import uuid4
+
+import pytest
+
+from apps.accounts.callers import compute_installation_digest
+from tests.accounts.factories import EditorFactory, InstallationFactory
+from tests.clients import create_admin_client, create_api_client
+
+
+@pytest.fixture(autouse=True)
+def _use_empty_storages(settings):
+    in_memory = {"BACKEND": "django.core.files.storage.InMemoryStorage"}
+    settings.STORAGES = {**settings.STORAGES, "default": in_memory, "photos": in_memory}
+
+
+@pytest.fixture
+def installation_id():
+    return uuid4()
+
+
+@pytest.fixture
+def installation(db, installation_id):
+    return InstallationFactory(id_digest=compute_installation_digest(installation_id))
+
+
+@pytest.fixture
+def api_client(db, installation_id):
+    """A signed-out app, whose row is the `installation` fixture."""
+    return create_api_client(installation_id=installation_id)
+
+
+@pytest.fixture
+def editor(db):
+    return EditorFactory()
+
+
+@pytest.fixture
+def editor_client(editor):
+    return create_admin_client(editor)
