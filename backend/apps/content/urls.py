@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.content.views import ContentView, FormFileView
+
+urlpatterns = [
+    path("content", ContentView.as_view()),
+    path("content/forms/<str:template_id>", FormFileView.as_view()),
+]
