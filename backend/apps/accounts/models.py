@@ -10,6 +10,7 @@ from django.utils import timezone
 from apps.core.models import BaseModel
 
 EDITOR_APP_LABEL = "content"
+MAX_EMAIL_LENGTH = 254
 TOKEN_IDLE_LIFETIME = timedelta(days=90)
 TOKEN_MAX_LIFETIME = timedelta(days=365)
 LAST_USE_RESOLUTION = timedelta(hours=1)
@@ -43,7 +44,7 @@ class UserManager(BaseUserManager["User"]):
 class User(AbstractBaseUser, LastUseModel):
     """A claimant, an editor (is_staff) or an administrator (is_staff and is_superuser)."""
 
-    email = models.EmailField("adresse e-mail", unique=True)
+    email = models.EmailField("adresse e-mail", max_length=MAX_EMAIL_LENGTH, unique=True)
     is_active = models.BooleanField("compte actif", default=True)
     is_staff = models.BooleanField(
         "membre de la rédaction", default=False, help_text="Rédige, relit et publie le contenu."

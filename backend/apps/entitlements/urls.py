@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.entitlements.views import EntitlementView, VerifyReceiptView
+
+urlpatterns = [
+    path("entitlement", EntitlementView.as_view()),
+    path("entitlement/verify", VerifyReceiptView.as_view()),
+]

@@ -72,10 +72,11 @@ TEMPLATES = [
 LANGUAGE_CODE = "fr"
 TIME_ZONE = "Europe/Paris"
 
+DATABASE_URL = env.str("DATABASE_URL", "postgres:///pecule")
 # ATOMIC_REQUESTS stays off: an error response must not roll back attempt counters.
 DATABASES = {
     "default": {
-        **env.db_url("DATABASE_URL", "postgres:///pecule"),
+        **env.db_url_config(DATABASE_URL),
         "CONN_MAX_AGE": 600,
         "CONN_HEALTH_CHECKS": True,
     }
