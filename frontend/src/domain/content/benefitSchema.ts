@@ -63,15 +63,23 @@ export const benefitSchema = z.object({
   /** Qualifies the amount, such as « Pour tous vos enfants au collège ». */
   amountNote: textSchema.optional(),
   isAutomatic: z.boolean(),
+  /** Replaces a pay: it enters the total only when the rule `lostWhen` is true. */
+  replacesPay: z.object({ lostWhen: identifierSchema.optional() }).optional(),
+  /** Benefits that cannot be paid with this one: the total counts the higher. */
+  excludes: z.array(identifierSchema).optional(),
+  /** Benefits whose rules ignore this one although it lowers them euro for euro. */
+  reduces: z.array(identifierSchema).optional(),
 
   rules: z.record(identifierSchema, ruleSchema),
   conditions: z.array(identifierSchema).min(1),
   amount: identifierSchema.optional(),
   variant: identifierSchema.optional(),
+  /** French wording of each value of `variant`. */
+  variantLabels: z.record(identifierSchema, textSchema).optional(),
   steps: z.array(identifierSchema),
   scenarios: z.array(scenarioSchema),
 
-  /** Conditions and warnings that the rules do not test. */
+  /** Conditions and warnings that the rules do not test. `{name}` inserts a value. */
   notes: z.array(textSchema),
   paymentTiming: textSchema,
   claimWindow: textSchema.optional(),
@@ -87,4 +95,5 @@ export const benefitSchema = z.object({
 
 export type BenefitStatus = z.infer<typeof benefitStatusSchema>;
 export type AnswerKey = z.infer<typeof answerKeySchema>;
+export type Scenario = z.infer<typeof scenarioSchema>;
 export type Benefit = z.infer<typeof benefitSchema>;

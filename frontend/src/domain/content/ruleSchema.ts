@@ -28,7 +28,11 @@ export type Formula =
   | { all: Formula[] }
   | { any: Formula[] }
   | { cases: { when: Formula; then: Formula }[]; otherwise: Formula }
-  | { value: Formula; ifUnknown: Formula };
+  | { value: Formula; ifUnknown: Formula }
+  /** A case that the rules do not model; the text tells the user why. */
+  | { unavailable: string }
+  /** A case that only the agency can decide, so at best `maybe`; the text tells the user why. */
+  | { undecided: string };
 
 export const formulaSchema: z.ZodType<Formula> = z.lazy(() =>
   z.union([
@@ -40,11 +44,14 @@ export const formulaSchema: z.ZodType<Formula> = z.lazy(() =>
       otherwise: formulaSchema,
     }),
     z.object({ value: formulaSchema, ifUnknown: formulaSchema }),
+    z.object({ unavailable: textSchema }),
+    z.object({ undecided: textSchema }),
   ])
 );
 
 export const ruleSchema = z.object({
-  type: z.enum(['bool', 'double', 'string']),
+  /** `numbers` is a list of numbers; `children` is a subset of the `children` input. */
+  type: z.enum(['bool', 'double', 'string', 'numbers', 'children']),
   label: textSchema,
   unit: unitSchema.optional(),
   formula: formulaSchema,
@@ -61,4 +68,5 @@ export const ruleGroupSchema = z.object({
 export type ParameterValue = z.infer<typeof parameterValueSchema>;
 export type Parameter = z.infer<typeof parameterSchema>;
 export type Rule = z.infer<typeof ruleSchema>;
+export type RuleType = Rule['type'];
 export type RuleGroup = z.infer<typeof ruleGroupSchema>;

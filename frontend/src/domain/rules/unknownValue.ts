@@ -1,0 +1,24 @@
+import type { FieldName } from '../profile/registry';
+
+/** The value of a formula that cannot be computed, with everything that prevents it. */
+export class UnknownValue {
+  constructor(
+    readonly missingFields: readonly FieldName[],
+    /** Why the rules do not model this case. */
+    readonly unavailableReason?: string,
+    /** Why only the agency can decide this case. */
+    readonly undecidedReason?: string
+  ) {}
+}
+
+export const mergeUnknownValues = (
+  first: UnknownValue | undefined,
+  second: UnknownValue
+): UnknownValue =>
+  first === undefined || first === second
+    ? second
+    : new UnknownValue(
+        [...new Set([...first.missingFields, ...second.missingFields])],
+        first.unavailableReason ?? second.unavailableReason,
+        first.undecidedReason ?? second.undecidedReason
+      );
