@@ -6,7 +6,7 @@ import { describeDefinition, isSupported, type Ruleset } from './definitions';
 import { type BenefitResult, evaluateBenefit } from './evaluateBenefits';
 import { Evaluator } from './evaluator';
 import { formatQuantity } from './formatValue';
-import { renderTemplate } from './placeholders';
+import { findPrintableValue, renderTemplate } from './placeholders';
 
 export interface ConditionLine {
   name: string;
@@ -48,13 +48,9 @@ export interface BenefitExplanation {
   notes: string[];
 }
 
-/** A faulty placeholder must not hide a result that was computed. */
-const tryRenderTemplate = (template: string, evaluator: Evaluator): string | null => {
-  try {
-    return renderTemplate(template, evaluator);
-  } catch {
-    return null;
-  }
+const renderMessage = (template: string, evaluator: Evaluator): string | null => {
+  const { text, isComplete } = renderTemplate(template, evaluator);
+  return isComplete ? text : null;
 };
 
 const describeCondition = (evaluator: Evaluator, name: string): ConditionLine | null => {
@@ -65,10 +61,10 @@ const describeCondition = (evaluator: Evaluator, name: string): ConditionLine | 
   const { label, matchedMessage, failedMessage } = definition.rule;
   if (value === true) {
     if (matchedMessage === undefined) return null;
-    return { name, state: 'matched', text: tryRenderTemplate(matchedMessage, evaluator) ?? label };
+    return { name, state: 'matched', text: renderMessage(matchedMessage, evaluator) ?? label };
   }
   if (value !== false) return { name, state: 'unknown', text: label };
-  const message = failedMessage && tryRenderTemplate(failedMessage, evaluator);
+  const message = failedMessage && renderMessage(failedMessage, evaluator);
   return { name, state: 'failed', text: message ?? `Condition non remplie\u00a0: ${label}` };
 };
 
@@ -81,11 +77,10 @@ const describeConditions = (evaluator: Evaluator, benefit: Benefit, result: Bene
 
 const describeStep = (evaluator: Evaluator, name: string): CalculationStep[] => {
   const definition = evaluator.definitions.get(name);
-  if (!definition || tryRenderTemplate(`{${name}}`, evaluator) === null) return [];
-  const value = evaluator.values.get(name);
-  if (value === 0) return [];
+  const value = findPrintableValue(evaluator, name);
+  if (!definition || !value) return [];
   const { label, unit } = describeDefinition(definition);
-  const text = typeof value === 'number' ? formatQuantity(value, unit) : String(value);
+  const text = typeof value === 'number' ? formatQuantity(value, unit) : value;
   return [{ name, label, value: text }];
 };
 
@@ -136,7 +131,7 @@ export const explainBenefit = (
     steps: stepNames.flatMap(name => describeStep(evaluator, name)),
     assumptions: listAssumptions(evaluator, readNames),
     outdatedParameters: listOutdatedParameters(ruleset, readNames, date),
-    notes: benefit.notes.flatMap(note => tryRenderTemplate(note, evaluator) ?? []),
+    notes: benefit.notes.flatMap(note => renderMessage(note, evaluator) ?? []),
   };
 };
 

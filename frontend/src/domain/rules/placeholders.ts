@@ -7,18 +7,35 @@ const PLACEHOLDER = /\{([A-Za-z0-9_]+)\}/g;
 export const listPlaceholders = (template: string): string[] =>
   [...template.matchAll(PLACEHOLDER)].map(match => match[1] as string);
 
-/** Replaces each `{name}` with its value. Returns null if one is not a known number or string. */
-export const renderTemplate = (template: string, evaluator: Evaluator): string | null => {
+/** Returns undefined for an unknown value, and for a faulty rule, which must not hide a text. */
+export const findPrintableValue = (
+  evaluator: Evaluator,
+  name: string
+): number | string | undefined => {
+  try {
+    const value = evaluator.getValue(name);
+    return typeof value === 'number' || typeof value === 'string' ? value : undefined;
+  } catch {
+    return undefined;
+  }
+};
+
+/** Replaces each `{name}` with its value, or with an ellipsis when it has none. */
+export const renderTemplate = (
+  template: string,
+  evaluator: Evaluator
+): { text: string; isComplete: boolean } => {
   let isComplete = true;
-  const text = template.replace(PLACEHOLDER, (placeholder, name: string) => {
+  const text = template.replace(PLACEHOLDER, (_placeholder, name: string) => {
     const definition = evaluator.definitions.get(name);
-    const value = definition && evaluator.getValue(name);
-    if (typeof value === 'string') return value;
-    if (definition && typeof value === 'number') {
-      return formatValue(value, describeDefinition(definition).unit);
+    const value = findPrintableValue(evaluator, name);
+    if (definition === undefined || value === undefined) {
+      isComplete = false;
+      return '…';
     }
-    isComplete = false;
-    return placeholder;
+    return typeof value === 'string'
+      ? value
+      : formatValue(value, describeDefinition(definition).unit);
   });
-  return isComplete ? text : null;
+  return { text, isComplete };
 };

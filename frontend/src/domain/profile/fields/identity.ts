@@ -48,14 +48,15 @@ export const IDENTITY_FIELDS = defineFields({
   nationalityGroup: {
     type: 'choice',
     options: {
-      algerian: 'Algérienne',
-      treaty: 'Un autre pays lié par un accord de sécurité sociale',
-      other: 'Une autre nationalité',
+      algerian: 'Algérie',
+      treaty:
+        'Andorre, Bénin, Cap-Vert, Congo-Brazzaville, Gabon, Israël, Madagascar, Mali, Maroc, Monaco, Sénégal, Togo, Tunisie ou Turquie',
+      other: 'Un autre pays',
     },
     kind: 'required',
     section: 'identity',
     appliesWhen: [HAS_COUNTED_PERMIT],
-    question: 'Quelle est votre nationalité ?',
+    question: 'De quel pays avez-vous la nationalité ?',
     label: 'Nationalité',
     hint: 'Elle figure sur votre titre de séjour.',
     why: 'Des accords entre pays dispensent de la durée de séjour.',
