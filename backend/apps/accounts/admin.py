@@ -5,6 +5,8 @@ from django.contrib.auth.models import Group
 from django.db.models import QuerySet
 from django.forms import ModelForm
 from django.http import HttpRequest
+from django.urls import reverse
+from django.utils.html import format_html_join
 from django_otp.plugins.otp_totp.models import TOTPDevice
 
 from apps.accounts.models import User
@@ -25,12 +27,21 @@ class StaffAdmin(UserAdmin[User]):
 
     add_form = StaffCreationForm
     add_fieldsets = [(None, {"fields": ["email", "password1", "password2", "is_superuser"]})]
-    fieldsets = [(None, {"fields": ["email", "password", "is_active", "is_superuser"]})]
+    fieldsets = [
+        (None, {"fields": ["email", "password", "render_totp_links", "is_active", "is_superuser"]})
+    ]
+    readonly_fields = ["render_totp_links"]
     filter_horizontal = []
     list_display = ["email", "is_active", "is_superuser", "last_login"]
     list_filter = ["is_active", "is_superuser"]
     ordering = ["email"]
     search_fields = ["email"]
+
+    @admin.display(description="code à usage unique")
+    def render_totp_links(self, user: User) -> str:
+        device_ids = TOTPDevice.objects.filter(user=user).values_list("id", flat=True)
+        urls = [[reverse("admin:otp_totp_totpdevice_config", args=[pk])] for pk in device_ids]
+        return format_html_join(" ", '<a href="{}">Afficher le QR code à scanner</a>', urls)
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[User]:
         return super().get_queryset(request).filter(is_staff=True)

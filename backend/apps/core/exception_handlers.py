@@ -76,6 +76,8 @@ def _list_field_error_codes(exception: exceptions.ValidationError) -> dict[str, 
     if not isinstance(codes, dict):
         return {}
     return {
-        field: [str(code) for code in field_codes] if isinstance(field_codes, list) else ["invalid"]
+        str(field): [str(code) for code in field_codes]
+        if isinstance(field_codes, list)
+        else ["invalid"]
         for field, field_codes in codes.items()
     }

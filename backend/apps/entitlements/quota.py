@@ -66,12 +66,8 @@ def lock_topic_quota(*, installation: Installation, user: User | None) -> Iterat
         if user is not None and not User.objects.select_for_update(no_key=True).filter(id=user.id):
             raise InvalidTokenError
 
-        owners = [{"user": user}] if user else []
-        rows = Entitlement.objects.select_for_update()
-        entitlements = [
-            rows.get_or_create(**owner, defaults={"month_key": get_current_month_key()})[0]
-            for owner in [*owners, {"installation": installation}]
-        ]
+        entitlements = [_lock_entitlement(user=user)] if user else []
+        entitlements.append(_lock_entitlement(installation=installation))
         yield LockedQuota(installation=installation, user=user, entitlements=entitlements)
 
 
@@ -86,6 +82,11 @@ def merge_topic_count(*, installation: Installation, user: User) -> None:
 def reset_past_month_counts() -> None:
     month_key = get_current_month_key()
     Entitlement.objects.filter(month_key__lt=month_key).update(month_key=month_key, topics_used=0)
+
+
+def _lock_entitlement(**owner: Installation | User) -> Entitlement:
+    defaults = {"month_key": get_current_month_key()}
+    return Entitlement.objects.select_for_update().get_or_create(**owner, defaults=defaults)[0]
 
 
 def _read_status(*, installation_digest: str, user: User | None) -> EntitlementStatus:

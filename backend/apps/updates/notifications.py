@@ -6,7 +6,8 @@ from functools import partial
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 from django.db import transaction
 
 logger = logging.getLogger(__name__)
@@ -28,8 +29,9 @@ def notify_entitlement_changed(
     *, user_id: UUID | None = None, installation_digest: str | None = None
 ) -> None:
     message = {"type": "send_hint", "hint": "entitlement.changed"}
-    for owner_id in filter(None, (user_id, installation_digest)):
-        _send_on_commit(get_group_name(owner_id), message)
+    for owner_id in (user_id, installation_digest):
+        if owner_id is not None:
+            _send_on_commit(get_group_name(owner_id), message)
 
 
 def close_session_sockets(*, session_token_id: UUID) -> None:
@@ -47,7 +49,7 @@ def _send_on_commit(group_name: str, message: dict[str, str]) -> None:
 async def _send_to_group(group_name: str, message: dict[str, str]) -> None:
     try:
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
-            await get_channel_layer().group_send(group_name, message)
+            await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group_name, message)
     except Exception as error:
         # The change is committed, and the apps refetch when they reconnect.
         logger.warning("Notification %s not sent: %s", message, type(error).__name__)

@@ -3,4 +3,6 @@ from django.urls import path
 
 from apps.updates.consumers import UpdatesConsumer
 
-websocket_application = URLRouter([path("updates", UpdatesConsumer.as_asgi())])
+# Django's stubs describe path() for HTTP views only.
+updates_route = path("updates", UpdatesConsumer.as_asgi())  # type: ignore[arg-type]
+websocket_application = URLRouter([updates_route])  # type: ignore[list-item]

@@ -39,7 +39,11 @@ class Command(BaseCommand):
             User.objects.get_or_create(email=email, defaults={**roles, "password": password})
         call_command("import_content", if_empty=True)
         if form_template_directory := env.str("FORM_TEMPLATE_DIRECTORY", ""):
-            call_command("import_form_templates", f"--directory={form_template_directory}")
+            try:
+                call_command("import_form_templates", f"--directory={form_template_directory}")
+            except CommandError as error:
+                # The server is usable without every form.
+                self.stderr.write(str(error))
 
 
 def create_database(*, reset: bool) -> None:
