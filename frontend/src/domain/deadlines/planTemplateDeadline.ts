@@ -1,0 +1,45 @@
+import { addToDate } from '../calendar';
+import type { DeadlineTemplate } from '../content/deadlineTemplateSchema';
+import type { DeadlinePlan, Recurrence } from './deadline';
+import { findOccurrenceFrom } from './recurrence';
+
+export type EventTemplate = Extract<DeadlineTemplate, { kind: 'after_event' }>;
+
+/** A one-off window or renewal needs time to gather documents. */
+const ONE_OFF_REMIND_DAYS_BEFORE = 14;
+/** A leap year, so that a yearly deadline can fall on 29 February. */
+const YEARLY_START_YEAR = 2000;
+
+const planOneOff = (template: DeadlineTemplate, dueDate: string): DeadlinePlan => ({
+  label: template.label,
+  sourceKey: template.id,
+  dueDate,
+  remindDaysBefore: ONE_OFF_REMIND_DAYS_BEFORE,
+});
+
+/** Plans the deadline of `template` from the date that the user gives for its event. */
+export const planEventDeadline = (
+  template: EventTemplate,
+  eventDate: string,
+  today: string
+): DeadlinePlan => {
+  const startDate = addToDate(eventDate, template.offset);
+  if (template.repeatEveryMonths === undefined) return planOneOff(template, startDate);
+
+  const recurrence = { startDate, everyMonths: template.repeatEveryMonths };
+  const dueDate = findOccurrenceFrom(recurrence, today);
+  return { label: template.label, sourceKey: template.id, dueDate, recurrence };
+};
+
+/** Plans the deadlines that need no date from the user, without those that have passed. */
+export const planDatedDeadlines = (templates: DeadlineTemplate[], today: string): DeadlinePlan[] =>
+  templates.flatMap(template => {
+    if (template.kind === 'after_event') return [];
+    if (template.kind === 'fixed') {
+      return template.date < today ? [] : [planOneOff(template, template.date)];
+    }
+    const dayInJanuary = `${YEARLY_START_YEAR}-01-${String(template.day).padStart(2, '0')}`;
+    const startDate = addToDate(dayInJanuary, { months: template.month - 1 });
+    const recurrence: Recurrence = { startDate, everyMonths: 12 };
+    return [{ ...planOneOff(template, findOccurrenceFrom(recurrence, today)), recurrence }];
+  });
