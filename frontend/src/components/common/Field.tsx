@@ -1,0 +1,49 @@
+import { useEffect, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles/tokens';
+import AppText from './AppText';
+import Icon from './Icon';
+
+export interface FieldProps {
+  label: string;
+  /** For a control whose label is already the title of the screen. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+/** Lays out the label, hint and error of a control. */
+const Field = ({ label, isLabelHidden, hint, error, children }: PropsWithChildren<FieldProps>) => {
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <AppText variant="bodyStrong">{label}</AppText>}
+      {hint !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
+      {children}
+      {error !== undefined && (
+        <View role="alert" style={styles.error}>
+          <Icon name="alert-circle" color="danger" size={20} />
+          <AppText variant="captionStrong" color="danger" style={styles.errorText}>
+            {error}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  error: { flexDirection: 'row', gap: spacing.sm },
+  errorText: { flex: 1 },
+});
+
+export default Field;
