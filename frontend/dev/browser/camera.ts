@@ -1,0 +1,3 @@
+import type { CameraService } from '../../src/services/cameraService';
+
+export const createBrowserCamera = (): CameraService => ({});

@@ -1,0 +1,3 @@
+import type { DeviceLockService } from '../../src/services/deviceLockService';
+
+export const createBrowserLock = (): DeviceLockService => ({});

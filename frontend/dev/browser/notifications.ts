@@ -1,0 +1,5 @@
+import type { NotificationService } from '../../src/services/notificationService';
+
+export const createBrowserNotifications = (): NotificationService => ({
+  cancelAll: async () => {},
+});

@@ -1,0 +1,3 @@
+import type { SpeechService } from '../../src/services/speechService';
+
+export const createBrowserSpeech = (): SpeechService => ({});

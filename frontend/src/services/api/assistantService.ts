@@ -1,0 +1,7 @@
+import type { AxiosInstance } from 'axios';
+
+export const createAssistantService = (httpClient: AxiosInstance) => ({
+  async deleteTopics(): Promise<void> {
+    await httpClient.delete('/assistant/topics');
+  },
+});

@@ -1,0 +1,3 @@
+import type { AxiosInstance } from 'axios';
+
+export const createFormTemplateService = (_httpClient: AxiosInstance) => ({});

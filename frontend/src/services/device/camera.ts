@@ -1,0 +1,3 @@
+import type { CameraService } from '../cameraService';
+
+export const createDeviceCamera = (): CameraService => ({});

@@ -1,0 +1,3 @@
+import type { DeviceLockService } from '../deviceLockService';
+
+export const createDeviceLock = (): DeviceLockService => ({});

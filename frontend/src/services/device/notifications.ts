@@ -1,0 +1,3 @@
+import type { NotificationService } from '../notificationService';
+
+export const createDeviceNotifications = (): NotificationService => ({ cancelAll: async () => {} });

@@ -1,0 +1,3 @@
+import type { SpeechService } from '../speechService';
+
+export const createDeviceSpeech = (): SpeechService => ({});

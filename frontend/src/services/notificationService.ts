@@ -1,0 +1,3 @@
+export interface NotificationService {
+  cancelAll(): Promise<void>;
+}

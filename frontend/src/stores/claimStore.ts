@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+import { createPersistedStore } from './createPersistedStore';
+
+export const useClaimStore = createPersistedStore({
+  name: 'claims',
+  schema: z.object({}),
+  initialState: {},
+});

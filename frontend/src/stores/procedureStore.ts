@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+import { createPersistedStore } from './createPersistedStore';
+
+export const useProcedureStore = createPersistedStore({
+  name: 'procedures',
+  schema: z.object({}),
+  initialState: {},
+});
