@@ -1,2 +1,20 @@
 /** Life events that open follow-up questions, which are asked after the first result. */
-export const CATALOGUE_SITUATIONS = {} as const;
+export const CATALOGUE_SITUATIONS = {
+  job_loss: 'J’ai perdu mon emploi, ou je vais le perdre',
+  return_to_work: 'Je commence un emploi, une formation ou passe un entretien',
+  unrefunded_commuting: 'Mon employeur ne rembourse pas mon abonnement de transport',
+  financial_difficulty: 'J’ai du mal à payer mon loyer ou mes factures',
+  moving: 'Je déménage, cherche une location ou veux acheter',
+  social_housing_search: 'Je cherche un logement social',
+  energy_works: 'Je prévois des travaux d’isolation ou de chauffage',
+  adaptation_works: 'Je veux adapter mon logement à l’âge ou au handicap',
+  childcare: 'Je paie une garde pour mon enfant',
+  parental_leave: 'J’arrête ou réduis mon travail pour mon jeune enfant',
+  child_disability: 'Mon enfant est handicapé ou gravement malade',
+  bereavement: 'J’ai perdu mon conjoint ou un proche',
+  work_incapacity: 'Je suis en arrêt maladie ou en invalidité',
+  loss_of_autonomy: 'J’ai besoin d’aide pour les gestes du quotidien',
+  caregiving: 'J’aide un proche âgé ou handicapé',
+  home_services: 'Je paie du ménage, des cours ou une aide à domicile',
+  court_case: 'J’ai une affaire en justice',
+} as const;
