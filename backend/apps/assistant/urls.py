@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.assistant.views import MessagesView, TopicsView
+
+urlpatterns = [
+    path("assistant/topics", TopicsView.as_view()),
+    path("assistant/topics/<uuid:id>/messages", MessagesView.as_view()),
+]
