@@ -42,6 +42,8 @@ export const searchListSchema = z.object({
   synonyms: z.record(textSchema, textSchema).optional(),
   /** Topics that no sheet covers. */
   exclusions: z.array(textSchema).optional(),
+  /** A sheet id, mapped to more questions that the sheet answers. */
+  questions: z.record(identifierSchema, z.array(textSchema)).optional(),
 });
 
 export type FactSheet = z.infer<typeof factSheetSchema>;
