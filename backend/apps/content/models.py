@@ -23,6 +23,8 @@ class ItemStatus(models.TextChoices):
 class ContentItem(models.Model):
     """The working copy of one item. Its published value is in the latest release."""
 
+    SECTION: ClassVar[Section]
+
     section = models.CharField(max_length=20, choices=Section.choices)
     slug = models.CharField("identifiant", max_length=120)
     data = OrderedJSONField()
@@ -54,13 +56,20 @@ class ContentItem(models.Model):
         return (self.section, self.slug)
 
     @property
+    def status_label(self) -> str:
+        if not self.is_withdrawn:
+            return self.get_status_display()
+        is_published = self.status == ItemStatus.PUBLISHED
+        return "Retiré" if is_published else f"{self.get_status_display()} (retrait)"
+
+    @property
     def value(self) -> JsonObject | None:
         """What a release would hold for this item: None once it is withdrawn."""
         return None if self.is_withdrawn else self.data
 
 
 class Parameter(ContentItem):
-    SECTION: ClassVar = Section.PARAMETERS
+    SECTION = Section.PARAMETERS
 
     class Meta:
         proxy = True
@@ -68,7 +77,7 @@ class Parameter(ContentItem):
 
 
 class RuleGroup(ContentItem):
-    SECTION: ClassVar = Section.RULE_GROUPS
+    SECTION = Section.RULE_GROUPS
 
     class Meta:
         proxy = True
@@ -77,7 +86,7 @@ class RuleGroup(ContentItem):
 
 
 class Benefit(ContentItem):
-    SECTION: ClassVar = Section.BENEFITS
+    SECTION = Section.BENEFITS
 
     class Meta:
         proxy = True
@@ -85,7 +94,7 @@ class Benefit(ContentItem):
 
 
 class FactSheet(ContentItem):
-    SECTION: ClassVar = Section.SHEETS
+    SECTION = Section.SHEETS
 
     class Meta:
         proxy = True
@@ -93,7 +102,7 @@ class FactSheet(ContentItem):
 
 
 class DailyQuestion(ContentItem):
-    SECTION: ClassVar = Section.DAILY_QUESTIONS
+    SECTION = Section.DAILY_QUESTIONS
 
     class Meta:
         proxy = True
@@ -102,7 +111,7 @@ class DailyQuestion(ContentItem):
 
 
 class FormTemplate(ContentItem):
-    SECTION: ClassVar = Section.FORMS
+    SECTION = Section.FORMS
 
     class Meta:
         proxy = True
@@ -110,7 +119,7 @@ class FormTemplate(ContentItem):
 
 
 class SearchList(ContentItem):
-    SECTION: ClassVar = Section.SEARCH_LISTS
+    SECTION = Section.SEARCH_LISTS
 
     class Meta:
         proxy = True
@@ -168,3 +177,9 @@ class FormFile(models.Model):
 
     def __str__(self) -> str:
         return f"{self.template_slug} ({self.sha256})"
+
+    def find_missing_field_names(self, template: JsonObject) -> list[str]:
+        """Return the fields that the map of `template` writes and that this PDF lacks."""
+        entries = template.get("fields", [])
+        mapped_names = {name for entry in entries for name in entry.get("fieldNames", [])}
+        return sorted(mapped_names - set(self.field_names))

@@ -75,14 +75,9 @@ def store_form_file(*, template_slug: str, document: PdfDocument) -> FormFile:
     return form_file
 
 
-def find_missing_field_names(template: JsonObject, form_file: FormFile) -> list[str]:
-    mapped_names = {name for entry in template["fields"] for name in entry.get("fieldNames", [])}
-    return sorted(mapped_names - set(form_file.field_names))
-
-
 def pin_form_file(*, item: ContentItem, revision: int, form_file: FormFile, editor: User) -> None:
     """Draft the template with the hash of `form_file`, provided that its mapped fields exist."""
-    if missing_names := find_missing_field_names(item.data, form_file):
+    if missing_names := form_file.find_missing_field_names(item.data):
         raise MissingFormFieldsError(missing_names)
     data = item.data | {"sha256": form_file.sha256}
     save_draft(item_id=item.pk, revision=revision, data=data, editor=editor)

@@ -14,7 +14,7 @@ from apps.content.exceptions import (
     NothingToPublishError,
     StaleRevisionError,
 )
-from apps.content.models import ContentItem, ContentRelease, ItemStatus
+from apps.content.models import ContentItem, ContentRelease, FormFile, ItemStatus
 from apps.content.services.locking import lock_content
 from apps.content.snapshots import (
     JsonObject,
@@ -48,13 +48,34 @@ def compute_changes_digest(items: list[ContentItem]) -> str:
     return compute_digest(sorted((item.pk, item.revision) for item in items))
 
 
+def find_field_map_errors(templates: dict[str, JsonObject]) -> list[JsonObject]:
+    errors = []
+    for form_file in FormFile.objects.filter(template_slug__in=templates):
+        template = templates[form_file.template_slug]
+        missing_names = form_file.find_missing_field_names(template)
+        if missing_names and template.get("sha256") == form_file.sha256:
+            errors.append(
+                {
+                    "code": "missing_pdf_fields",
+                    "section": Section.FORMS.value,
+                    "itemId": form_file.template_slug,
+                    "details": {"names": ", ".join(missing_names)},
+                }
+            )
+    return errors
+
+
 def find_release_errors(snapshot: JsonObject) -> list[JsonObject]:
     size_errors = [
         {"code": "section_too_large", "section": section, "details": {}}
         for section in Section.values
         if len(encode_json(snapshot[section])) > MAX_SECTION_BYTES
     ]
-    return size_errors + content_tool.validate_release(snapshot, timezone.localdate())
+    return [
+        *size_errors,
+        *content_tool.validate_release(snapshot, timezone.localdate()),
+        *find_field_map_errors(snapshot[Section.FORMS]),
+    ]
 
 
 def check_release(snapshot: JsonObject) -> None:

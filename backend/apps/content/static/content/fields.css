@@ -1,0 +1,98 @@
+/* Form fields and the rows of a list. */
+
+.fields {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 16px;
+  align-items: end;
+  margin-bottom: 16px;
+}
+
+.field {
+  flex: 1 1 45%;
+  min-width: min(200px, 100%);
+
+  &:is(.textarea, .filteredselectmultiple, .checkbox) {
+    flex-basis: 100%;
+  }
+
+  & > label {
+    display: block;
+    margin-bottom: 4px;
+    font-weight: 600;
+  }
+
+  & > .hint {
+    margin: 0 0 4px;
+  }
+
+  & > :is(input:not([type='checkbox']), select, textarea) {
+    box-sizing: border-box;
+    width: 100%;
+    height: auto;
+    min-height: 42px;
+    margin: 0;
+    padding: 8px 12px;
+    border-radius: 10px;
+    font: inherit;
+  }
+
+  & > textarea {
+    max-height: 70vh;
+    field-sizing: content;
+  }
+
+  & > [aria-invalid='true'] {
+    border-color: var(--danger);
+  }
+
+  &.checkbox {
+    display: flex;
+    flex-direction: row-reverse;
+    gap: 8px;
+    justify-content: start;
+  }
+
+  &[data-name='formula'] textarea {
+    min-height: 160px;
+    font-family: var(--font-family-monospace);
+    font-size: 0.875rem;
+  }
+
+  &[data-name='body'] textarea {
+    min-height: 320px;
+  }
+}
+
+.row {
+  padding: 12px 16px;
+  border-radius: 14px;
+  background: var(--background);
+
+  & .field {
+    flex-basis: 25%;
+  }
+
+  & .field:is([data-name='description'], [data-name='profile']) {
+    flex-basis: 60%;
+  }
+
+  & .field:is([data-name='ORDER'], [data-name='DELETE']) {
+    flex: 0 0 100px;
+    min-width: 0;
+  }
+
+  &:has([name$='-DELETE']:checked) .field:not(.checkbox) {
+    opacity: 0.5;
+  }
+}
+
+/* A deadline shows only the fields of its kind. */
+[data-prefix='deadlines'] .row {
+  &:not(:has([value='fixed']:checked)) [data-name='date'],
+  &:not(:has([value='yearly']:checked)) :is([data-name='day'], [data-name='month']),
+  &:not(:has([value='after_event']:checked))
+    :is([data-name='event_label'], [data-name^='offset'], [data-name^='repeat']) {
+    display: none;
+  }
+}
