@@ -37,11 +37,13 @@ def read_pdf(stream: IO[bytes]) -> PdfDocument:
         raise FormFileTooLargeError(f"the file exceeds {MAX_FORM_FILE_BYTES} bytes")
     try:
         reader = PdfReader(BytesIO(content))
-        field_names, page_count = sorted(reader.get_fields() or {}), len(reader.pages)
+        node_names, page_count = set(reader.get_fields() or {}), len(reader.pages)
     except Exception as error:  # pypdf also raises built-in errors on a damaged file.
         raise InvalidFormFileError(f"the file is not a readable PDF: {error}") from error
     if reader.is_encrypted:
         raise InvalidFormFileError("the PDF is encrypted, so the app cannot fill it")
+    # Only the leaves of the field tree can be filled.
+    field_names = sorted(node_names - {name.rpartition(".")[0] for name in node_names})
     return PdfDocument(content, hashlib.sha256(content).hexdigest(), field_names, page_count)
 
 
