@@ -21,6 +21,8 @@ def run_e2e_server() -> int:
         "DJANGO_SETTINGS_MODULE": "dev.e2e_settings",
         "DATABASE_URL": f"{location}_e2e{separator}{query}",
         "DATA_DIRECTORY": str(data_directory),
+        # CI containers run as root, which Celery warns about.
+        "PYTHONWARNINGS": "ignore:You're running the worker with superuser privileges",
     }
     for arguments in ("manage.py check_redis", "manage.py prepare_database --reset"):
         command = build_python_command(arguments)

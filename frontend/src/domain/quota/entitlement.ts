@@ -1,19 +1,21 @@
 import { DateTime } from 'luxon';
+import { z } from 'zod';
 
 import { addToDate, getParisDate } from '../calendar';
 
 /** The server enforces the same limit; this copy only drives the counter and the Paywall. */
 export const FREE_TOPIC_LIMIT = 5;
 
-export type PaidPlan = 'monthly' | 'pass7';
-
-export interface Entitlement {
-  plan: 'free' | PaidPlan;
-  expiresAt: string | null;
-  topicsUsed: number;
+export const entitlementSchema = z.object({
+  plan: z.enum(['free', 'monthly', 'pass7']),
+  expiresAt: z.string().nullable(),
+  topicsUsed: z.int(),
   /** The Europe/Paris month that `topicsUsed` counts, as YYYY-MM. */
-  monthKey: string;
-}
+  monthKey: z.string(),
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;
+export type PaidPlan = Exclude<Entitlement['plan'], 'free'>;
 
 export interface ActivePlan {
   plan: PaidPlan;

@@ -1,26 +1,29 @@
-import { create } from 'axios';
-
-import type { KeyValueStorage } from '../services';
 import { createAssistantService } from './assistantService';
+import { createAuthService } from './authService';
 import { createContentService } from './contentService';
+import { createCredentials, type CredentialDependencies } from './credentials';
+import { createEntitlementService } from './entitlementService';
 import { createFormTemplateService } from './formTemplateService';
+import { createHttpClient } from './httpClient';
+import { createUpdatesService } from './updatesService';
 
-interface Dependencies {
+interface Dependencies extends CredentialDependencies {
   apiUrl: string;
-  storage: KeyValueStorage;
-  secureStorage: KeyValueStorage;
-  generateId: () => string;
 }
 
-const TIMEOUT_MS = 8000;
-
-export const createApiServices = ({ apiUrl }: Dependencies) => {
-  const httpClient = create({ baseURL: apiUrl, timeout: TIMEOUT_MS });
+export const createApiServices = ({ apiUrl, ...credentialDependencies }: Dependencies) => {
+  const credentials = createCredentials(credentialDependencies);
+  const httpClient = createHttpClient(apiUrl, credentials);
+  // The form that a phone downloads says which benefit it claims, so content is fetched anonymously.
+  const anonymousClient = createHttpClient(apiUrl);
 
   return {
-    content: createContentService(httpClient),
-    formTemplates: createFormTemplateService(httpClient),
+    content: createContentService(anonymousClient),
+    formTemplates: createFormTemplateService(anonymousClient),
     assistant: createAssistantService(httpClient),
+    auth: createAuthService(httpClient, credentials),
+    entitlements: createEntitlementService(httpClient),
+    updates: createUpdatesService(apiUrl, credentials),
   };
 };
 
