@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
-import { releaseSchema, type Release } from '../domain/content/releaseSchema';
+import type { Release } from '../domain/content/releaseSchema';
+import { acceptRelease } from '../domain/rules/acceptRelease';
 import bundledRelease from '../generated/bundledRelease.json';
 import { readCachedRelease, writeCachedRelease } from '../services/contentCache';
 import type { KeyValueStorage, Services } from '../services/services';
@@ -28,10 +29,10 @@ export const refreshContent = async ({
     const download = await content.fetchRelease(useContentStore.getState().release.rulesetVersion);
     if (download === null) return;
 
-    const release = releaseSchema.parse(download);
-    if (!isNewerThanCurrent(release.publishedAt)) return;
-    useContentStore.setState({ release });
-    await writeCachedRelease(storage, release);
+    const check = acceptRelease(download);
+    if (!check.isValid || !isNewerThanCurrent(check.release.publishedAt)) return;
+    useContentStore.setState({ release: check.release });
+    await writeCachedRelease(storage, check.release);
   } catch {
     // The next launch or publication hint tries again.
   }

@@ -37,7 +37,7 @@ const Screen = ({
         label={t(isModal ? 'actions.close' : 'actions.back')}
         onPress={() => navigation.goBack()}
       />
-      {headerRight}
+      <View style={styles.headerRight}>{headerRight}</View>
     </View>
   );
 
@@ -50,6 +50,7 @@ const Screen = ({
 };
 
 const styles = StyleSheet.create({
+  headerRight: { flexShrink: 1, paddingRight: spacing.md },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

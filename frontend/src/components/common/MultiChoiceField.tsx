@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles/tokens';
+import ChoiceCard from './ChoiceCard';
+import type { ChoiceOption } from './ChoiceField';
+import Field, { type FieldProps } from './Field';
+
+interface Props<Value> extends FieldProps {
+  options: readonly ChoiceOption<Value>[];
+  values: Value[];
+  onChange: (values: Value[]) => void;
+}
+
+const MultiChoiceField = <Value extends string>({
+  options,
+  values,
+  onChange,
+  ...fieldProps
+}: Props<Value>) => {
+  const toggleValue = (value: Value) =>
+    onChange(values.includes(value) ? values.filter(other => other !== value) : [...values, value]);
+
+  return (
+    <Field {...fieldProps}>
+      <View role="group" aria-label={fieldProps.label} style={styles.options}>
+        {options.map(({ value, label, description }) => (
+          <ChoiceCard
+            key={value}
+            role="checkbox"
+            label={label}
+            description={description}
+            isSelected={values.includes(value)}
+            onPress={() => toggleValue(value)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+};
+
+const styles = StyleSheet.create({ options: { gap: spacing.sm } });
+
+export default MultiChoiceField;
