@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAccountSync } from '../hooks/account/useAccountSync';
 import { useContentRefresh } from '../hooks/app/useContentRefresh';
 import { useReminderSync } from '../hooks/tracker/useReminderSync';
+import { useOnboardingStore } from '../stores/onboardingStore';
 import { useTheme } from '../styles/theme';
 import { TRANSITION_MS } from '../styles/tokens';
 import { accountScreens } from './accountScreens';
@@ -43,6 +44,7 @@ const AppNavigation = () => {
     >
       <BottomSheetModalProvider>
         <Stack.Navigator
+          initialRouteName={useOnboardingStore.getState().isCompleted ? 'Tabs' : 'Onboarding'}
           screenLayout={renderScreenLayout}
           screenOptions={{
             headerShown: false,

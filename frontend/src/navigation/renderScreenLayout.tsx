@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
-import ScreenErrorBoundary from '../components/app/ScreenErrorBoundary';
+import ErrorBoundary from '../components/app/ErrorBoundary';
+import ScreenFailure from '../components/app/ScreenFailure';
 
 export const renderScreenLayout = ({ children }: { children: ReactElement }): ReactElement => (
-  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+  <ErrorBoundary renderFallback={retry => <ScreenFailure onRetry={retry} />}>
+    {children}
+  </ErrorBoundary>
 );

@@ -1,13 +1,15 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
-import ScreenFailure from './ScreenFailure';
+interface Props extends PropsWithChildren {
+  renderFallback: (retry: () => void) => ReactNode;
+}
 
 interface State {
   hasFailed: boolean;
 }
 
-/** Keeps the rest of the app usable when one screen throws while rendering. */
-class ScreenErrorBoundary extends Component<PropsWithChildren, State> {
+/** Keeps the rest of the app usable when `children` throws while rendering. */
+class ErrorBoundary extends Component<Props, State> {
   state: State = { hasFailed: false };
 
   static getDerivedStateFromError(): State {
@@ -16,8 +18,8 @@ class ScreenErrorBoundary extends Component<PropsWithChildren, State> {
 
   render(): ReactNode {
     if (!this.state.hasFailed) return this.props.children;
-    return <ScreenFailure onRetry={() => this.setState({ hasFailed: false })} />;
+    return this.props.renderFallback(() => this.setState({ hasFailed: false }));
   }
 }
 
-export default ScreenErrorBoundary;
+export default ErrorBoundary;

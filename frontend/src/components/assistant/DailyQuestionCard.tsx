@@ -1,0 +1,3 @@
+const DailyQuestionCard = () => null;
+
+export default DailyQuestionCard;

@@ -1,0 +1,100 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FieldName } from '../../domain/profile/registry';
+import { explainBenefit } from '../../domain/rules/explainBenefit';
+import { useToday } from '../../hooks/useToday';
+import { useRelease } from '../../stores/contentStore';
+import { useProfile } from '../../stores/profileStore';
+import Banner from '../common/Banner';
+import Card from '../common/Card';
+import IconLine from '../common/IconLine';
+import RowGroup from '../common/RowGroup';
+import Section from '../common/Section';
+import ValueRow from '../common/ValueRow';
+import AssumptionRow from './AssumptionRow';
+
+interface Props {
+  code: string;
+  onAsk: (fields: FieldName[]) => void;
+}
+
+const CONDITION_ICONS = {
+  matched: { icon: 'check-circle', iconColor: 'success' },
+  failed: { icon: 'x-circle', iconColor: 'danger' },
+  unknown: { icon: 'help-circle', iconColor: 'link' },
+} as const;
+
+const BenefitExplanation = ({ code, onAsk }: Props) => {
+  const { t } = useTranslation('benefits');
+  const profile = useProfile();
+  const release = useRelease();
+  const today = useToday();
+  const explanation = useMemo(
+    () => explainBenefit(profile, release, today, code),
+    [profile, release, today, code]
+  );
+  if (explanation === null) return null;
+
+  const { result, conditions, steps, assumptions, outdatedParameters, notes } = explanation;
+  const outdatedYears = [...new Set(outdatedParameters.map(({ from }) => from.slice(0, 4)))].sort();
+
+  return (
+    <>
+      {outdatedYears.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="clock"
+          message={t('detail.outdated', { years: outdatedYears.join(', ') })}
+        />
+      )}
+      {conditions.length > 0 && (
+        <Section title={t(`detail.conditionTitles.${result.status}`)}>
+          <Card>
+            {conditions.map(({ name, state, text }) => (
+              <IconLine
+                key={name}
+                {...CONDITION_ICONS[state]}
+                text={state === 'unknown' ? t('detail.unknownCondition', { text }) : text}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {steps.length > 0 && (
+        <Section title={t('detail.calculation')}>
+          <RowGroup>
+            {steps.map(({ name, label, value }, index) => (
+              <ValueRow
+                key={name}
+                label={label}
+                value={value}
+                isTotal={index === steps.length - 1}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {assumptions.length > 0 && (
+        <Section title={t('detail.assumptions')} description={t('detail.assumptionsDescription')}>
+          <RowGroup>
+            {assumptions.map(({ field, text }) => (
+              <AssumptionRow key={text} text={text} onPress={() => onAsk([field])} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {notes.length > 0 && (
+        <Section title={t('detail.notes')}>
+          <Card>
+            {notes.map(note => (
+              <IconLine key={note} icon="info" text={note} />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+};
+
+export default BenefitExplanation;

@@ -1,0 +1,5 @@
+import type { ResultRow } from '../../domain/results/resultRow';
+
+const PaymentCheckRow = (_props: { row: ResultRow }) => null;
+
+export default PaymentCheckRow;

@@ -1,0 +1,3 @@
+const RightsUpdates = () => null;
+
+export default RightsUpdates;

@@ -1,0 +1,3 @@
+const WhatIfRow = () => null;
+
+export default WhatIfRow;

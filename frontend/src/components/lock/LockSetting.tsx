@@ -1,0 +1,3 @@
+const LockSetting = () => null;
+
+export default LockSetting;

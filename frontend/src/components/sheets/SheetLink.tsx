@@ -1,0 +1,3 @@
+const SheetLink = (_props: { sheetId: string }) => null;
+
+export default SheetLink;

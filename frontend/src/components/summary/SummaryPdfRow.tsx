@@ -1,0 +1,3 @@
+const SummaryPdfRow = () => null;
+
+export default SummaryPdfRow;

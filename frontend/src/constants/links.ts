@@ -1,0 +1,1 @@
+export const OFFICIAL_SIMULATOR_URL = 'https://www.mesdroitssociaux.gouv.fr';
