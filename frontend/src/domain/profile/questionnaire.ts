@@ -51,9 +51,11 @@ const LAYOUT: [Section, [FieldName, ...FieldName[]][]][] = [
     'situations',
     [
       ['situations'],
-      ['incomeChange', 'incomeChangeDate', 'previousMonthlyIncome'],
+      ['incomeChange', 'incomeChangeDate'],
+      ['previousMonthlyIncome', 'isPreviousIncomeEarned'],
       ['additionalWage', 'additionalUnemploymentBenefit'],
       ['additionalPension', 'monthlyPropertyIncome'],
+      ['workedHoursInLastThreeYears'],
       ['isPregnant'],
       ['separationDate'],
       ['disabilityLevel'],

@@ -50,8 +50,8 @@ const toAmount = (value: unknown): number | null => {
 
 const createOpenResult = (code: string, unknown: UnknownValue, amount: unknown): BenefitResult => {
   const { missingFields, unavailableReason, undecidedReason } = unknown;
-  if (missingFields.length === 0 && unavailableReason !== undefined) {
-    return { ...createResult(code, 'unavailable'), reason: unavailableReason };
+  if (unknown.isUnavailable) {
+    return { ...createResult(code, 'unavailable'), reason: unavailableReason ?? null };
   }
   return {
     ...createResult(code, 'maybe'),
@@ -70,8 +70,10 @@ const computeResult = (evaluator: Evaluator, code: string, benefit: Benefit): Be
       result.failedCondition = condition;
       return result;
     }
-    if (value instanceof UnknownValue) unknown = mergeUnknownValues(unknown, value);
-    else if (value !== true) throw new TypeError(`condition ${condition} is not a boolean`);
+    if (value === true) continue;
+    if (!(value instanceof UnknownValue)) throw new TypeError(`${condition} is not a boolean`);
+    unknown = mergeUnknownValues(unknown, value);
+    if (value.isUnavailable) return createOpenResult(code, unknown, undefined);
   }
 
   const readOptional = (name?: string) => (name === undefined ? name : evaluator.getValue(name));

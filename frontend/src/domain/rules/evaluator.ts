@@ -84,7 +84,10 @@ export class Evaluator {
     for (const part of parts) {
       const value = this.evaluateFormula(part);
       if (value === decidingValue) return decidingValue;
-      if (value instanceof UnknownValue) unknown = mergeUnknownValues(unknown, value);
+      if (!(value instanceof UnknownValue)) continue;
+      unknown = mergeUnknownValues(unknown, value);
+      // The conditions that follow assume a modelled case, so their refusal would mean nothing.
+      if (!decidingValue && value.isUnavailable) break;
     }
     return unknown ?? !decidingValue;
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { addToDate } from '../calendar';
+import type { Child } from '../profile/fieldDefinition';
 import { profileSchema } from '../profile/profileSchema';
 import { EMPTY_PROFILE, type Profile } from '../profile/registry';
 
@@ -19,7 +20,6 @@ export const DEFAULT_SCENARIO_PROFILE: Profile = {
   postcode: '69007',
   employment: 'employed',
   monthlyNetIncome: 1500,
-  workedHoursInLastThreeYears: 0,
   partnerEmployment: 'inactive',
   partnerIncome: 0,
   monthlyChildSupport: 0,
@@ -29,21 +29,25 @@ export const DEFAULT_SCENARIO_PROFILE: Profile = {
 
 const childrenAgesSchema = z.array(z.int().nonnegative()).optional();
 
+/** Builds children who live at home and had their birthday six months before `date`. */
+export const buildChildren = (ages: number[], date: string): Child[] =>
+  ages.map(age => ({
+    birthMonth: addToDate(date, { years: -age, months: -6 }).slice(0, 7),
+    custody: 'full',
+  }));
+
 /**
  * Completes `answers` with the default profile; throws a ZodError on an invalid answer.
- * `childrenAges` stands for children who live at home and had their birthday six months ago.
+ * `childrenAges` is a shorthand for `children`.
  */
 export const buildScenarioProfile = (
   { childrenAges, ...answers }: Record<string, unknown>,
   date: string
 ): Profile => {
-  const children = childrenAgesSchema.parse(childrenAges)?.map(age => ({
-    birthMonth: addToDate(date, { years: -age, months: -6 }).slice(0, 7),
-    custody: 'full',
-  }));
+  const ages = childrenAgesSchema.parse(childrenAges);
   return profileSchema.parse({
     ...DEFAULT_SCENARIO_PROFILE,
-    ...(children && { children }),
+    ...(ages && { children: buildChildren(ages, date) }),
     ...answers,
   });
 };

@@ -9,6 +9,11 @@ export class UnknownValue {
     /** Why only the agency can decide this case. */
     readonly undecidedReason?: string
   ) {}
+
+  /** True when no answer could lead to a case that the rules model. */
+  get isUnavailable(): boolean {
+    return this.unavailableReason !== undefined && this.missingFields.length === 0;
+  }
 }
 
 export const mergeUnknownValues = (

@@ -1,4 +1,4 @@
-import { IS_RENTING, isOneOf, isTrue } from '../conditions';
+import { anyOf, IS_RENTING, isOneOf, isTrue } from '../conditions';
 import { defineFields } from '../fieldDefinition';
 import { listCommunes } from '../postcodes';
 
@@ -103,7 +103,7 @@ export const HOUSING_FIELDS = defineFields({
     type: 'boolean',
     kind: 'required',
     section: 'housing',
-    appliesWhen: [isTrue('isSharedHousing')],
+    appliesWhen: [anyOf(isTrue('isSharedHousing'), isOneOf('housingStatus', 'student_residence'))],
     inactiveValue: true,
     question: 'Le contrat d’électricité est-il à votre nom ?',
     label: 'Contrat d’électricité à votre nom',

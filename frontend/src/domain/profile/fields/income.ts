@@ -1,4 +1,4 @@
-import { HAS_CHILDREN, isOneOf, isTrue } from '../conditions';
+import { HAS_CHILDREN, hasSituation, isOneOf, isTrue } from '../conditions';
 import { defineFields } from '../fieldDefinition';
 
 const EMPLOYMENT_OPTIONS = {
@@ -72,12 +72,30 @@ export const INCOME_FIELDS = defineFields({
     hint: 'Temps plein ou partiel. Un arrêt pour élever un enfant compte un an, trois au plus.',
     why: 'C’est une condition de l’allocation de solidarité spécifique (ASS).',
   },
+  hasExhaustedUnemploymentBenefit: {
+    type: 'boolean',
+    kind: 'assumed',
+    defaultValue: true,
+    assumption: 'Vous avez épuisé vos droits à l’allocation chômage.',
+    section: 'income',
+    appliesWhen: [
+      isOneOf('employment', 'jobseeker'),
+      { field: 'monthlyNetIncome', test: answer => answer === 0 },
+    ],
+    question: 'Avez-vous épuisé vos droits à l’allocation chômage ?',
+    label: 'Fin de droits au chômage',
+    hint: 'Si vous ne l’avez pas encore demandée, répondez non.',
+    why: 'L’allocation de solidarité spécifique (ASS) vient après l’allocation chômage.',
+  },
   workedHoursInLastThreeYears: {
     type: 'integer',
     unit: 'hour',
     max: 10_000,
     kind: 'required',
     section: 'income',
+    appliesWhen: [hasSituation('young_worker')],
+    inactiveAssumption:
+      'Vous n’avez pas travaillé deux ans à temps plein ces trois dernières années.',
     question: 'Combien d’heures avez-vous travaillé ces 3 dernières années ?',
     label: 'Heures travaillées en 3 ans',
     hint: 'Additionnez les cumuls de vos fiches de paie. Un an à temps plein fait environ 1 600 heures.',

@@ -59,6 +59,13 @@ export const SITUATION_FIELDS = defineFields({
     label: 'Revenu mensuel précédent',
     hint: 'Le « montant net social » d’un mois habituel, tous emplois réunis. Sinon, 0.',
   },
+  isPreviousIncomeEarned: {
+    ...INCOME_CHANGE,
+    type: 'boolean',
+    question: 'Ce revenu venait-il d’un travail ?',
+    label: 'Revenu précédent tiré d’un travail',
+    hint: 'Pour une allocation chômage ou une pension, répondez non.',
+  },
   additionalWage: {
     ...OTHER_INCOME,
     question: 'Quel autre revenu d’activité touchez-vous par mois ?',
