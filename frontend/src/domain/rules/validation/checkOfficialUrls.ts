@@ -11,6 +11,7 @@ const OFFICIAL_DOMAINS = [
   'francetravail.fr',
   'gouv.fr',
   'info-retraite.fr',
+  'justice.fr',
   'lassuranceretraite.fr',
   'msa.fr',
   'pass.culture.fr',
