@@ -1,11 +1,14 @@
 import { type FieldDefinition, type Section, SECTION_TITLES } from './fieldDefinition';
+import { listSituationChoices } from './fields/catalogue/situationChoices';
 import { listCommunes } from './postcodes';
 import { FIELD_NAMES, type FieldName, getField, type Profile } from './registry';
-import { createAnswerResolver } from './resolveAnswers';
+import { type AnswerResolver, createAnswerResolver } from './resolveAnswers';
 
 export interface Option {
   value: string;
   label: string;
+  /** Heading under which a long list shows this option. */
+  group?: string;
 }
 
 /** A field as one profile sees it. `choices` is filled for `choice`, `multi_choice` and `commune`. */
@@ -19,7 +22,11 @@ export interface FileSection {
 
 export const CUSTODY_LABELS = { full: 'Vit chez moi', shared: 'En garde alternée' } as const;
 
-const listChoices = (field: FieldDefinition, profile: Profile): Option[] => {
+const listChoices = (name: FieldName, profile: Profile, answers: AnswerResolver): Option[] => {
+  const field = getField(name);
+  if (name === 'situations') {
+    return listSituationChoices(profile.situations ?? [], answers.isConditionRuledOut);
+  }
   if (field.type === 'commune') {
     const communes = listCommunes(profile.postcode ?? '');
     return communes.map(commune => ({ value: commune.inseeCode, label: commune.name }));
@@ -31,9 +38,9 @@ const listChoices = (field: FieldDefinition, profile: Profile): Option[] => {
 
 export const getQuestion = (name: FieldName, profile: Profile): Question => {
   const field = getField(name);
-  const { isConditionMet } = createAnswerResolver(profile);
-  const variant = field.variants?.find(({ when }) => isConditionMet(when));
-  return { ...field, ...variant, name, choices: listChoices(field, profile) };
+  const answers = createAnswerResolver(profile);
+  const variant = field.variants?.find(({ when }) => answers.isConditionMet(when));
+  return { ...field, ...variant, name, choices: listChoices(name, profile, answers) };
 };
 
 /** Groups the fields that apply to `profile` by section, and omits the empty sections. */

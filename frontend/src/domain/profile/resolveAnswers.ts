@@ -15,6 +15,7 @@ export interface AnswerResolver {
   /** False as long as an answer that decides it is missing. */
   isApplicable: (name: FieldName) => boolean;
   isConditionMet: (condition: Condition) => boolean;
+  isConditionRuledOut: (condition: Condition) => boolean;
 }
 
 const INACTIVE_VALUES: Record<FieldType, Answer> = {
@@ -88,6 +89,7 @@ export const createAnswerResolver = (profile: Profile): AnswerResolver => {
     resolveAnswer,
     isApplicable: name => testApplicability(getField(name)) === true,
     isConditionMet: condition => testCondition(condition) === true,
+    isConditionRuledOut: condition => testCondition(condition) === false,
   };
 };
 

@@ -1,5 +1,7 @@
 import type { Benefit } from '../content/benefitSchema';
+import { isTrue } from '../profile/conditions';
 import type { Profile } from '../profile/registry';
+import { createAnswerResolver } from '../profile/resolveAnswers';
 import type { Ruleset } from '../rules/definitions';
 import { evaluateBenefits } from '../rules/evaluateBenefits';
 import { computeMonthlyTotal, type TotalAdjustment } from './monthlyTotal';
@@ -54,6 +56,12 @@ export const getResultGroup = (row: ResultRow): ResultGroup => {
   return isAddable(row) ? 'monthly' : GROUPS_BY_PERIOD[row.benefit.period];
 };
 
+/** The student grant has its own question, so that users need not declare it twice. */
+const listReceivedCodes = (profile: Profile): string[] => {
+  const holdsGrant = createAnswerResolver(profile).isConditionMet(isTrue('isScholarshipStudent'));
+  return [...(profile.receivedBenefits ?? []), ...(holdsGrant ? ['student_grant'] : [])];
+};
+
 const getSortAmount = (row: ResultRow): number => row.amount ?? row.potentialAmount ?? 0;
 
 /** Evaluates, groups and totals the benefits. Every screen that shows a total calls this. */
@@ -62,15 +70,12 @@ export const summarizeResults = (
   ruleset: Ruleset,
   date: string
 ): ResultSummary => {
-  const receivedCodes = new Set(profile.receivedBenefits);
-  if (profile.isScholarshipStudent && profile.employment === 'student') {
-    receivedCodes.add('student_grant');
-  }
+  const receivedCodes = listReceivedCodes(profile);
   const rows = evaluateBenefits(profile, ruleset, date)
     .map(result =>
       Object.assign(result, {
         benefit: ruleset.benefits[result.code] as Benefit,
-        isReceived: receivedCodes.has(result.code),
+        isReceived: receivedCodes.includes(result.code),
       })
     )
     .sort((first, second) => getSortAmount(second) - getSortAmount(first));

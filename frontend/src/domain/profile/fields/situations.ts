@@ -1,4 +1,4 @@
-import { hasSituation, isFalse, isTrue } from '../conditions';
+import { anyOf, hasSituation, includesAny, isFalse, isTrue } from '../conditions';
 import { defineFields } from '../fieldDefinition';
 import { MONTHLY_AMOUNT } from './income';
 import { SITUATION_OPTIONS } from './situationOptions';
@@ -135,7 +135,7 @@ export const SITUATION_FIELDS = defineFields({
     },
     kind: 'required',
     section: 'situations',
-    appliesWhen: [hasSituation('disability')],
+    appliesWhen: [anyOf(hasSituation('disability'), includesAny('receivedBenefits', 'aah', 'mva'))],
     inactiveValue: 'none',
     question: 'Quel taux d’incapacité vous est reconnu ?',
     label: 'Taux d’incapacité',
