@@ -7,7 +7,7 @@ import subprocess
 import sys
 
 from config.settings.base import BASE_DIRECTORY, DATABASE_URL, env
-from dev.processes import WORKER_ARGUMENTS, build_python_command, run_process
+from dev.processes import WORKER_ARGUMENTS, ChildProcess, build_api_command, build_python_command
 
 
 def run_e2e_server() -> int:
@@ -29,12 +29,11 @@ def run_e2e_server() -> int:
         if exit_code := subprocess.call(command, cwd=BASE_DIRECTORY, env=environment):
             return exit_code
 
-    api_arguments = f"-m uvicorn config.asgi:application --port {port} --log-level warning"
     with (
-        run_process(build_python_command(WORKER_ARGUMENTS), environment),
-        run_process(build_python_command(f"{api_arguments} --lifespan off"), environment) as api,
+        ChildProcess(build_python_command(WORKER_ARGUMENTS), env=environment),
+        ChildProcess(build_api_command(port), env=environment) as api,
     ):
-        return api.wait()
+        return api.process.wait()
 
 
 if __name__ == "__main__":
