@@ -26,7 +26,9 @@ export const CONTRACT = {
 };
 
 export const listErrors = (type: ClaimType, inputs: RawInputs) =>
-  listInputErrors(evaluateClaim(type, inputs, { parameters, evaluationDate: TODAY }).fields);
+  listInputErrors(evaluateClaim(type, inputs, { parameters, evaluationDate: TODAY }).fields).map(
+    ({ path, code }) => ({ path, code })
+  );
 
 export const assessClaim = (type: ClaimType, inputs: RawInputs, evaluationDate = TODAY) => {
   const { fields, assessment } = evaluateClaim(type, inputs, { parameters, evaluationDate });

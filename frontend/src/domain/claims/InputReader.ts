@@ -175,12 +175,16 @@ export class InputReader {
 export const listInputErrors = (
   fields: InputField[],
   prefix = ''
-): { path: string; code: ClaimInputError }[] =>
+): { path: string; code: ClaimInputError; field: InputField }[] =>
   fields.flatMap(field => {
     const path = `${prefix}${field.name}`;
     const itemErrors =
       field.kind === 'list'
         ? field.items.flatMap((item, index) => listInputErrors(item.fields, `${path}.${index}.`))
         : [];
-    return field.error ? [{ path, code: field.error }, ...itemErrors] : itemErrors;
+    return field.error ? [{ path, code: field.error, field }, ...itemErrors] : itemErrors;
   });
+
+/** Returns the first field that has an error, in display order. */
+export const findInvalidField = (fields: InputField[]): InputField | null =>
+  listInputErrors(fields)[0]?.field ?? null;

@@ -59,6 +59,8 @@ export interface DueAssessment extends AssessmentBase {
 export interface UnclaimableAssessment extends AssessmentBase {
   status: 'nothing_owed' | 'not_yet_due' | 'time_barred' | 'out_of_scope';
   reason: ClaimMessage;
+  /** The official sheet of the rules that apply instead. */
+  sourceUrl?: string;
 }
 
 export type ClaimAssessment = DueAssessment | UnclaimableAssessment;
@@ -67,7 +69,7 @@ export type ClaimAssessment = DueAssessment | UnclaimableAssessment;
 export const buildUnclaimable = (
   status: UnclaimableAssessment['status'],
   reason: ClaimMessage,
-  details: Partial<AssessmentBase> = {}
+  details: Partial<Omit<UnclaimableAssessment, 'status' | 'reason'>> = {}
 ): UnclaimableAssessment => ({
   status,
   reason,

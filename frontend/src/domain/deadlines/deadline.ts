@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { addToDate } from '../calendar';
 import { isoDateSchema } from '../content/commonSchema';
 import { findOccurrenceFrom } from './recurrence';
-import { addToDate } from '../calendar';
 
 export const DEFAULT_REMIND_DAYS_BEFORE = 3;
 
@@ -28,6 +28,12 @@ export const deadlineSchema = z.object({
 
 export type Deadline = z.infer<typeof deadlineSchema>;
 export type Recurrence = NonNullable<Deadline['recurrence']>;
+
+/** What the user enters. */
+export type DeadlineValues = Pick<
+  Deadline,
+  'label' | 'dueDate' | 'remindDaysBefore' | 'recurrence'
+>;
 
 /** A deadline to create. */
 export type DeadlinePlan = Pick<Deadline, 'label' | 'dueDate'> &
@@ -55,4 +61,15 @@ export const toggleDeadline = (deadline: Deadline, today: string): Deadline => {
 
   const minDate = deadline.dueDate < today ? today : addToDate(deadline.dueDate, { days: 1 });
   return { ...deadline, dueDate: findOccurrenceFrom(deadline.recurrence, minDate) };
+};
+
+/** Applies the user's `values`; a ticked deadline that is given a new date is open again. */
+export const editDeadline = (deadline: Deadline, values: DeadlineValues): Deadline => {
+  const isMoved = values.dueDate !== deadline.dueDate;
+  return {
+    ...deadline,
+    ...values,
+    done: deadline.done && !isMoved && values.recurrence === null,
+    isDateCustomized: deadline.isDateCustomized || isMoved,
+  };
 };

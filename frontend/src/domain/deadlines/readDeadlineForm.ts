@@ -1,5 +1,5 @@
 import { type DateError, parseDate } from '../text/parseDate';
-import type { Deadline, DeadlinePlan } from './deadline';
+import type { Deadline, DeadlineValues } from './deadline';
 
 export const MAX_LABEL_LENGTH = 120;
 export const MAX_REMIND_DAYS_BEFORE = 365;
@@ -17,10 +17,6 @@ export interface DeadlineFormErrors {
   dueDate?: DateError | 'date_past';
   remindDaysBefore?: 'days_invalid';
 }
-
-export type DeadlineValues = Required<
-  Pick<DeadlinePlan, 'label' | 'dueDate' | 'remindDaysBefore' | 'recurrence'>
->;
 
 export type DeadlineFormResult =
   { isValid: true; values: DeadlineValues } | { isValid: false; errors: DeadlineFormErrors };

@@ -47,6 +47,12 @@ export const EMPTY_LETTER_DRAFT: LetterDraft = {
   edit: null,
 };
 
+export const formatSenderLines = (sender: LetterSender): string[] => [
+  sender.name,
+  sender.addressLine,
+  `${sender.postcode} ${sender.city}`,
+];
+
 export const getLetterBody = (draft: LetterDraft, content: LetterContent): string =>
   draft.edit?.body ?? content.body;
 

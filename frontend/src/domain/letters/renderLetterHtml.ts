@@ -1,5 +1,5 @@
 import { formatDate } from '../text/formatDate';
-import type { Letter } from './letter';
+import { formatSenderLines, type Letter } from './letter';
 
 const HTML_ENTITIES: Record<string, string> = {
   '&': '&amp;',
@@ -11,10 +11,13 @@ const HTML_ENTITIES: Record<string, string> = {
 /** Above this body length, the compact layout keeps the letter on one page. */
 const COMPACT_BODY_LENGTH = 1_700;
 
-/** The recipient's block starts 110 mm from the left edge, behind the window of a DL envelope. */
+/**
+ * The recipient's block starts 110 mm from the left edge, behind the window of a DL envelope.
+ * The margins are mostly padding, because expo-print documents `@page` margins for Android only.
+ */
 const STYLE = `
-@page { size: A4; margin: 18mm 20mm; }
-body { margin: 0; color: #000; font: 10.5pt/1.35 Helvetica, Arial, sans-serif; }
+@page { size: A4; margin: 8mm 0; }
+body { margin: 0; padding: 10mm 20mm; color: #000; font: 10.5pt/1.35 Helvetica, Arial, sans-serif; }
 body.compact { font-size: 9pt; line-height: 1.25; }
 p { margin: 0 0 0.8em; white-space: pre-wrap; overflow-wrap: anywhere; }
 .sender { min-height: 30mm; max-width: 85mm; margin: 0; }
@@ -59,7 +62,7 @@ export const renderLetterHtml = (letter: Letter): string => {
 <style>${STYLE}</style>
 </head>
 <body class="${body.length > COMPACT_BODY_LENGTH ? 'compact' : ''}">
-<p class="sender">${renderLines([sender.name, sender.addressLine, `${sender.postcode} ${sender.city}`])}</p>
+<p class="sender">${renderLines(formatSenderLines(sender))}</p>
 <p class="right recipient">${renderLines([recipient.name, recipient.address])}</p>
 <p class="right">${escapeHtml(sender.city)}, le ${formatDate(letter.date)}</p>
 <p class="subject"><strong>Objet\u00a0: ${escapeHtml(letter.subject)}</strong>

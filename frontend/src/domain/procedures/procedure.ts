@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import type { Benefit } from '../content/benefitSchema';
+import type { DeadlineTemplate } from '../content/deadlineTemplateSchema';
 import type { Deadline, DeadlinePlan } from '../deadlines/deadline';
-import { planDatedDeadlines } from '../deadlines/planTemplateDeadline';
+import { type EventTemplate, planDatedDeadlines } from '../deadlines/planTemplateDeadline';
 
 export const PROCEDURE_STATES = ['todo', 'in_progress', 'done', 'abandoned'] as const;
 export const MAX_NOTES_LENGTH = 5_000;
@@ -73,6 +74,17 @@ export const planBenefitProcedure = (
   documents: benefit.documents,
   deadlines: planDatedDeadlines(benefit.deadlines, today),
 });
+
+/** Lists the templates that need an event date and that the user has neither added nor declined. */
+export const listProposedTemplates = (
+  procedure: Procedure,
+  deadlines: Deadline[],
+  templates: DeadlineTemplate[]
+): EventTemplate[] =>
+  templates
+    .filter(template => template.kind === 'after_event')
+    .filter(({ id }) => !procedure.declinedTemplateIds.includes(id))
+    .filter(({ id }) => !deadlines.some(deadline => deadline.sourceKey === id));
 
 export const findPlannedProcedure = (
   procedures: Procedure[],

@@ -77,13 +77,17 @@ const listNotices = (
   ]);
 
 const assessPublicSector = (context: ClaimContext): ClaimAssessment =>
-  buildUnclaimable('out_of_scope', {
-    code: 'public_sector',
-    values: {
-      yearCount: getCurrentValue(context, 'cdd_public_max_contract_years'),
-      maxPay: formatEuros(getCurrentValue(context, 'cdd_public_max_monthly_pay')),
+  buildUnclaimable(
+    'out_of_scope',
+    {
+      code: 'public_sector',
+      values: {
+        yearCount: getCurrentValue(context, 'cdd_public_max_contract_years'),
+        maxPay: formatEuros(getCurrentValue(context, 'cdd_public_max_monthly_pay')),
+      },
     },
-  });
+    { sourceUrl: context.parameters.cdd_public_max_monthly_pay?.source.url }
+  );
 
 const assessUnclaimable = (bonuses: ContractBonus[]): ClaimAssessment => {
   const lastBonus = bonuses.at(-1);

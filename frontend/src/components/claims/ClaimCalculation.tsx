@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ClaimAssessment } from '../../domain/claims/assessment';
+import { formatCents } from '../../domain/claims/cents';
+import { useClaimMessages } from '../../hooks/claims/useClaimMessages';
+import { spacing } from '../../styles/tokens';
+import AppText from '../common/AppText';
+import RowGroup from '../common/RowGroup';
+import Section from '../common/Section';
+import ValueRow from '../common/ValueRow';
+
+interface Props {
+  assessment: ClaimAssessment;
+}
+
+const ClaimCalculation = ({ assessment: { lines, amountCents } }: Props) => {
+  const { t } = useTranslation('claims');
+  const translate = useClaimMessages();
+  if (lines.length === 0) return null;
+
+  return (
+    <Section title={t('result.calculation')}>
+      <RowGroup>
+        {lines.map(({ label, detail, cents }, index) => (
+          <View key={index} style={styles.line}>
+            <ValueRow label={translate(label)} value={formatCents(cents)} />
+            {detail && (
+              <AppText variant="caption" color="textSecondary">
+                {translate(detail)}
+              </AppText>
+            )}
+          </View>
+        ))}
+        <View style={styles.line}>
+          <ValueRow isTotal label={t('result.total')} value={formatCents(amountCents)} />
+        </View>
+      </RowGroup>
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({ line: { paddingVertical: spacing.sm } });
+
+export default ClaimCalculation;
