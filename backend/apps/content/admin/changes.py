@@ -52,7 +52,8 @@ def describe_item(section: str, data: JsonObject) -> dict[str, str]:
         described_keys |= {row_list.key for row_list in page.row_lists}
     for name, rule in data.get("rules", {}).items():
         parts = RuleForm(source=rule).describe_source()
-        texts[f"Règle {name}"] = "\n".join(f"{label} : {text}" for label, text in parts.items())
+        rule_label = f"Règle « {rule['label']} » ({name})"
+        texts[rule_label] = "\n".join(f"{label} : {text}" for label, text in parts.items())
     for key, value in data.items():
         if key not in described_keys and value is not None:
             text = value if isinstance(value, str) else json.dumps(value, ensure_ascii=False)

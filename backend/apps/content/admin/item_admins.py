@@ -10,7 +10,7 @@ from django.utils.html import format_html
 
 from apps.content.admin import alerts
 from apps.content.admin.forms import choices
-from apps.content.admin.numbers import format_number
+from apps.content.admin.numbers import format_euros, format_number
 from apps.content.admin.pages import PAGES
 from apps.content.admin.views.base import BackOfficeView
 from apps.content.admin.views.editing import AddItemView, EditItemView, EditRuleView
@@ -85,8 +85,9 @@ class ParameterAdmin(ItemAdmin):
         if isinstance(value, list):
             return "Tableau"
         unit = item.data["unit"]
-        number = format_number(value, is_ratio=unit == "ratio")
-        return f"{number} {choices.UNITS.get(unit, '')}" if unit.startswith("eur") else number
+        if unit.startswith("eur"):
+            return format_euros(value)
+        return format_number(value, is_ratio=unit == "ratio")
 
     @admin.display(description="revalorisation")
     def show_revaluation_date(self, item: ContentItem) -> date | None:
@@ -98,7 +99,7 @@ class RuleHolderAdmin(ItemAdmin):
         return [
             *super().get_urls(),
             self.build_route("<int:item_id>/rules/", "add_rule", EditRuleView),
-            self.build_route("<int:item_id>/rules/<str:rule_name>/", "rule", EditRuleView),
+            self.build_route("<int:item_id>/rules/<slug:rule_name>/", "rule", EditRuleView),
         ]
 
 
@@ -146,5 +147,5 @@ class FormTemplateAdmin(ItemAdmin):
         return [
             *super().get_urls(),
             self.build_route("<int:item_id>/files/", "files", FormFilesView),
-            self.build_route("<int:item_id>/files/<str:sha256>/", "file", FormFileDownloadView),
+            self.build_route("<int:item_id>/files/<slug:sha256>/", "file", FormFileDownloadView),
         ]

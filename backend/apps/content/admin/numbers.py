@@ -20,6 +20,10 @@ def format_number(value: float, *, is_ratio: bool = False) -> str:
     return f"{text}\u00a0%" if is_ratio else text
 
 
+def format_euros(amount: float) -> str:
+    return re.sub(r"(,\d)$", r"\g<1>0", format_number(amount)) + " €"
+
+
 def parse_number(text: str, *, is_ratio: bool = False) -> float:
     """Read `1 250,50 €`. A ratio needs its `%` sign, since `0,5` could mean 0.5 % or 50 %."""
     spelling = " ".join(text.lower().split())

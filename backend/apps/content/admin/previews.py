@@ -13,7 +13,7 @@ from markdown_it import MarkdownIt
 from apps.content import content_tool
 from apps.content.admin.error_messages import ErrorMessage, describe_errors
 from apps.content.admin.forms.choices import PERIODS, STATUSES
-from apps.content.admin.numbers import format_number
+from apps.content.admin.numbers import format_euros
 from apps.content.models import ContentItem, ContentRelease, ItemStatus
 from apps.content.services.releases import find_release_errors, get_latest_release
 from apps.content.snapshots import JsonObject, Section, has_same_ruleset
@@ -38,7 +38,7 @@ class ReleasePreview:
 
 def describe_result(result: JsonObject, period: str) -> str:
     if result["status"] == "eligible" and result["amount"] is not None:
-        return f"{format_number(result['amount'])} € {PERIODS.get(period, '').lower()}"
+        return f"{format_euros(result['amount'])} {PERIODS.get(period, '').lower()}"
     return STATUSES[result["status"]]
 
 

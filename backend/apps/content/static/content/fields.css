@@ -33,7 +33,10 @@
     min-height: 42px;
     margin: 0;
     padding: 8px 12px;
+    border: 1px solid var(--control-border);
     border-radius: 10px;
+    background: var(--surface);
+    color: inherit;
     font: inherit;
   }
 
@@ -42,7 +45,7 @@
     field-sizing: content;
   }
 
-  & > [aria-invalid='true'] {
+  & > :is(input:not([type='checkbox']), select, textarea)[aria-invalid='true'] {
     border-color: var(--danger);
   }
 
@@ -57,6 +60,15 @@
     min-height: 160px;
     font-family: var(--font-family-monospace);
     font-size: 0.875rem;
+    white-space: pre;
+  }
+
+  & .selector-chosen-title {
+    background: var(--surface-tint);
+  }
+
+  &[data-name='title'] {
+    flex-basis: 60%;
   }
 
   &[data-name='body'] textarea {
@@ -74,7 +86,8 @@
   }
 
   & .field:is([data-name='description'], [data-name='profile']) {
-    flex-basis: 60%;
+    flex-basis: 100%;
+    order: 1;
   }
 
   & .field:is([data-name='ORDER'], [data-name='DELETE']) {

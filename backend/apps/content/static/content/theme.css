@@ -85,6 +85,7 @@ body {
 }
 
 #user-tools,
+#logout-form button,
 .object-tools a:link,
 .object-tools a:visited,
 .module caption,
@@ -114,6 +115,33 @@ thead th {
 #nav-sidebar .module td {
   padding-block: 12px;
   font-size: 0.875rem;
+}
+
+.dashboard #content {
+  width: auto;
+}
+
+div.breadcrumbs a,
+.notice a {
+  text-decoration: underline;
+}
+
+#changelist .field-show_title {
+  min-width: 240px;
+}
+
+#changelist .field-slug {
+  color: var(--text-secondary);
+  overflow-wrap: anywhere;
+}
+
+#changelist,
+#changelist-filter h2 {
+  background: none;
+}
+
+#changelist-filter {
+  flex-basis: 160px;
 }
 
 #nav-filter {

@@ -1,6 +1,6 @@
 {% for change in changes %}
   <section class="card">
-    <h2>{% if has_titles %}{{ change.section.label }} : {{ change.title }}{% else %}Ce qui change{% endif %}</h2>
+    <h2>{% if has_titles %}{{ change.title }} <span class="badge">{{ change.section.label }}</span>{% else %}Ce qui change{% endif %}</h2>
     {% if change.is_removed %}
       <p class="notice warning">Ce contenu est retiré de l’application.</p>
     {% else %}
