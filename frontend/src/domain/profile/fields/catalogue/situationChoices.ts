@@ -21,6 +21,7 @@ const SITUATION_LAYOUT: Record<Situation, { group: string; relevantWhen?: Condit
   return_to_work: { group: WORK, relevantWhen: isOneOf('employment', 'jobseeker') },
   income_change: { group: WORK },
   other_income: { group: WORK },
+  young_worker: { group: WORK, relevantWhen: isNotOneOf('employment', 'retired', 'student') },
   studies: { group: WORK, relevantWhen: isNotOneOf('employment', 'student', 'retired') },
   unrefunded_commuting: { group: WORK, relevantWhen: isOneOf('employment', ...WAGE_EARNERS) },
   moving: { group: HOUSING },
