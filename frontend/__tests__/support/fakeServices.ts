@@ -2,6 +2,7 @@ import { DateTime } from 'luxon';
 
 import { createFakeBilling } from '../../dev/billing.fake';
 import { createApiServices } from '../../src/services/api/createApiServices';
+import { createFakeEntitlements, createFakeUpdates } from './fakeAccountServices';
 import { createFakeCamera } from './fakeCamera';
 import { createFakeLock } from './fakeLock';
 import { createFakeNotifications } from './fakeNotifications';
@@ -28,6 +29,8 @@ export const createFakeServices = (overrides = {}) => {
 
   return {
     ...createApiServices({ apiUrl: '', storage, secureStorage: createMemoryStorage(), generateId }),
+    entitlements: createFakeEntitlements(),
+    updates: createFakeUpdates(),
     clock,
     storage,
     ids: { generateId },
