@@ -9,3 +9,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...require('@gorhom/bottom-sheet/mock'),
+  // The library's mock has no keyboard state; null is what a component outside a sheet gets.
+  useBottomSheetInternal: () => null,
+}));

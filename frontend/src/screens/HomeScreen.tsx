@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import CardErrorBoundary from '../components/app/CardErrorBoundary';
 import DailyQuestionCard from '../components/assistant/DailyQuestionCard';
+import MoneyOwedSection from '../components/claims/MoneyOwedSection';
 import IconButton from '../components/common/IconButton';
 import IconLine from '../components/common/IconLine';
 import TabScreen from '../components/common/TabScreen';
 import RightsUpdates from '../components/followUp/RightsUpdates';
 import EstimateCard from '../components/home/EstimateCard';
 import QuestionnairePrompt from '../components/home/QuestionnairePrompt';
+import NextProceduresSection from '../components/tracker/NextProceduresSection';
 import { useProfileStore } from '../stores/profileStore';
 
 const HomeScreen = () => {
@@ -34,6 +36,12 @@ const HomeScreen = () => {
       </CardErrorBoundary>
       <CardErrorBoundary>
         <RightsUpdates />
+      </CardErrorBoundary>
+      <CardErrorBoundary>
+        <NextProceduresSection />
+      </CardErrorBoundary>
+      <CardErrorBoundary>
+        <MoneyOwedSection />
       </CardErrorBoundary>
       <CardErrorBoundary isSilent>
         <DailyQuestionCard />

@@ -7,6 +7,7 @@ import Card from '../common/Card';
 import Section from '../common/Section';
 import Timeline from '../common/Timeline';
 import OfficialFormButton from '../forms/OfficialFormButton';
+import DocumentChecklist from '../tracker/DocumentChecklist';
 import CopyAnswers from './CopyAnswers';
 
 interface Props {
@@ -17,7 +18,7 @@ interface Props {
 /** Everything that a first claim needs: steps, documents, answers and the form. */
 const ClaimGuide = ({ row, onAsk }: Props) => {
   const { t } = useTranslation('benefits');
-  const { procedureSteps, copyAnswers, isAutomatic } = row.benefit;
+  const { procedureSteps, documents, copyAnswers, isAutomatic } = row.benefit;
 
   return (
     <>
@@ -27,6 +28,7 @@ const ClaimGuide = ({ row, onAsk }: Props) => {
           <Timeline steps={procedureSteps} />
         </Card>
       </Section>
+      {documents.length > 0 && <DocumentChecklist checklistKey={row.code} documents={documents} />}
       <CopyAnswers copyAnswers={copyAnswers} onAsk={onAsk} />
       <OfficialFormButton row={row} />
     </>

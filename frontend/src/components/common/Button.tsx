@@ -33,7 +33,7 @@ const Button = ({ label, onPress, variant = 'primary', icon, isBusy = false }: P
 
   return (
     <KittenButton
-      role="button"
+      accessibilityRole="button"
       aria-label={label}
       aria-busy={isBusy}
       appearance={variant === 'primary' ? 'filled' : 'ghost'}

@@ -8,6 +8,8 @@ export interface ChoiceOption<Value> {
   value: Value;
   label: string;
   description?: string;
+  /** Heading shared by consecutive options of a multiple choice. */
+  group?: string;
 }
 
 interface Props<Value> extends FieldProps {

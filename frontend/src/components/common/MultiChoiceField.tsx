@@ -1,6 +1,8 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
+import AppText from './AppText';
 import ChoiceCard from './ChoiceCard';
 import type { ChoiceOption } from './ChoiceField';
 import Field, { type FieldProps } from './Field';
@@ -23,21 +25,30 @@ const MultiChoiceField = <Value extends string>({
   return (
     <Field {...fieldProps}>
       <View role="group" aria-label={fieldProps.label} style={styles.options}>
-        {options.map(({ value, label, description }) => (
-          <ChoiceCard
-            key={value}
-            role="checkbox"
-            label={label}
-            description={description}
-            isSelected={values.includes(value)}
-            onPress={() => toggleValue(value)}
-          />
+        {options.map(({ value, label, description, group }, index) => (
+          <Fragment key={value}>
+            {group !== options[index - 1]?.group && (
+              <AppText variant="bodyStrong" style={index > 0 && styles.laterGroup}>
+                {group}
+              </AppText>
+            )}
+            <ChoiceCard
+              role="checkbox"
+              label={label}
+              description={description}
+              isSelected={values.includes(value)}
+              onPress={() => toggleValue(value)}
+            />
+          </Fragment>
         ))}
       </View>
     </Field>
   );
 };
 
-const styles = StyleSheet.create({ options: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+  laterGroup: { marginTop: spacing.md },
+});
 
 export default MultiChoiceField;

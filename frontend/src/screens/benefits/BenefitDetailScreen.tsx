@@ -13,6 +13,7 @@ import Screen from '../../components/common/Screen';
 import SourceList from '../../components/common/SourceList';
 import PaymentCheckRow from '../../components/followUp/PaymentCheckRow';
 import SheetLink from '../../components/sheets/SheetLink';
+import StartProcedureButton from '../../components/tracker/StartProcedureButton';
 import { useResultSummary } from '../../hooks/benefits/useResultSummary';
 import { useQuestionSheet } from '../../hooks/profile/useQuestionSheet';
 import type { ScreenProps } from '../../navigation/routes';
@@ -34,7 +35,12 @@ const BenefitDetailScreen = ({ route }: ScreenProps<'BenefitDetail'>) => {
   const isClaimable = !row.isReceived && row.status !== 'not_eligible';
 
   return (
-    <Screen title={title} subtitle={payer} headerRight={<StatusBadge row={row} />}>
+    <Screen
+      title={title}
+      subtitle={payer}
+      headerRight={<StatusBadge row={row} />}
+      footer={isClaimable && <StartProcedureButton benefitCode={row.code} benefit={row.benefit} />}
+    >
       <BenefitOutcome row={row} onAsk={askQuestions} />
       <AppText>{summary}</AppText>
       {row.isReceived && <PaymentCheckRow row={row} />}
