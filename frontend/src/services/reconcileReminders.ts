@@ -17,7 +17,7 @@ const buildNotification = (reminder: Reminder): ScheduledNotification => ({
  * Resolves to the ids of the deadlines whose reminder the system refused.
  */
 export const reconcileReminders = async (
-  notifications: NotificationService,
+  notifications: Pick<NotificationService, 'listScheduledIds' | 'schedule' | 'cancel'>,
   reminders: Reminder[]
 ): Promise<string[]> => {
   const scheduledIds = new Set(await notifications.listScheduledIds());

@@ -11,8 +11,7 @@ import { formatCents } from '../cents';
 import { getCurrentValue } from '../claimParameters';
 import { type BankFeeCalculation, calculateBankFees, getExcessCents } from './calculateBankFees';
 import { formatPeriod } from './formatPeriod';
-import { isTimeBarred } from './listCharges';
-import { type BankFeeInputs, getFeeLimitationDate } from './readBankFeeInputs';
+import { type BankFeeInputs, getFeeLimitationDate, isTimeBarred } from './readBankFeeInputs';
 import { writeBankFeeDemand } from './writeBankFeeDemand';
 
 const listLines = ({ excesses, refundedCents }: BankFeeCalculation): ClaimLine[] =>
@@ -47,7 +46,7 @@ export const assessBankFees = (inputs: BankFeeInputs, context: ClaimContext): Cl
     return buildUnclaimable('time_barred', { code: 'all_fees_time_barred', values: limitation });
   }
 
-  const hasTimeBarredFees = inputs.fees.some(fee => isTimeBarred(fee, context));
+  const hasTimeBarredFees = inputs.fees.some(fee => isTimeBarred(fee.debitDate, context));
   const details = {
     amountCents: calculation.totalCents,
     lines: listLines(calculation),

@@ -8,7 +8,7 @@ import {
   type CustomerType,
   type Debit,
   type FeeType,
-  getFeeLimitationDate,
+  isTimeBarred,
 } from './readBankFeeInputs';
 
 export type CapRule =
@@ -59,9 +59,6 @@ const getProportionalCapCents = (
 
 export const hasReducedInterventionCaps = (customerType: CustomerType): boolean =>
   customerType === 'specific_offer' || customerType === 'basic_account';
-
-export const isTimeBarred = (debit: Debit, context: ClaimContext): boolean =>
-  getFeeLimitationDate(context, debit.debitDate) < context.evaluationDate;
 
 /** Rejections of one cheque within the legal period of the first form one incident (D131-25). */
 const mergeChequeRejections = (debits: Debit[], context: ClaimContext): Debit[] => {
@@ -125,7 +122,7 @@ export const listCharges = (
   customerType: CustomerType,
   context: ClaimContext
 ): Charge[] => {
-  const debits = [fee, ...fee.repeats].filter(debit => !isTimeBarred(debit, context));
+  const debits = [fee, ...fee.repeats].filter(debit => !isTimeBarred(debit.debitDate, context));
   const incidents =
     fee.feeType === 'rejected_cheque' ? mergeChequeRejections(debits, context) : debits;
 

@@ -1,5 +1,6 @@
+import { countCalendarMonths } from '../../deadlines/recurrence';
 import type { ClaimContext } from '../assessment';
-import { getLimitationDate } from '../claimParameters';
+import { getCurrentValue, getLimitationDate } from '../claimParameters';
 import type { InputReader } from '../InputReader';
 
 const CUSTOMER_TYPES = ['standard', 'fragile', 'specific_offer', 'basic_account'] as const;
@@ -38,10 +39,16 @@ export interface BankFee extends Debit {
 export const getFeeLimitationDate = (context: ClaimContext, debitDate: string): string =>
   getLimitationDate(context, 'bank_limitation_years', debitDate);
 
+/** Comparing months first avoids date arithmetic on every fee, at every keystroke. */
+export const isTimeBarred = (debitDate: string, context: ClaimContext): boolean =>
+  countCalendarMonths(debitDate, context.evaluationDate) >=
+    12 * getCurrentValue(context, 'bank_limitation_years') &&
+  getFeeLimitationDate(context, debitDate) < context.evaluationDate;
+
 /** A fee is debited after its incident; the gap only matters once the incident is time-barred. */
 const readDates = (reader: InputReader): Omit<Debit, 'cents'> => {
   const date = reader.readPastDate('date');
-  const isOld = getFeeLimitationDate(reader.context, date) < reader.context.evaluationDate;
+  const isOld = isTimeBarred(date, reader.context);
   const debitDate = (isOld ? reader.readOptionalPastDate('debitDate') : null) ?? date;
   if (debitDate < date) reader.reject('debitDate', 'debit_before_incident');
   return { date, debitDate };
