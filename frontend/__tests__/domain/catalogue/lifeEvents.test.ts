@@ -14,6 +14,8 @@ import { buildScenarioProfile } from '../../../src/domain/rules/scenarios';
 import { DATE, findRow, release, summarizeAnswers } from './catalogueHelpers';
 
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 100 };
+/** `npm run evaluate:households` reports the median of the whole file. */
+const SAMPLE_SIZE = 100;
 
 const createAnswerArbitrary = field => {
   if (field.type === 'boolean') return fc.boolean();
@@ -52,6 +54,7 @@ describe('life events', () => {
     const cases = readCases(path.join(__dirname, '../../fixtures/households.jsonl'));
 
     const maybeCounts = cases
+      .slice(0, SAMPLE_SIZE)
       .map(householdCase =>
         evaluateBenefits(buildCaseProfile(householdCase), release, householdCase.evaluationDate)
       )
