@@ -24,6 +24,7 @@ export const buildCaseProfile = ({ profile, evaluationDate }: HouseholdCase): Pr
   return profileSchema.parse({
     residenceStatus: 'french',
     isOnParentsTaxReturn: answers.employment === 'student' ? null : false,
+    hasExhaustedUnemploymentBenefit: true,
     holdsElectricityContract: true,
     studentResidenceType: 'crous',
     receivedBenefits: [],

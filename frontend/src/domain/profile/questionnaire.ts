@@ -41,7 +41,7 @@ const LAYOUT: [Section, [FieldName, ...FieldName[]][]][] = [
     [
       ['employment'],
       ['monthlyNetIncome'],
-      ['hasWorkedFiveOfLastTenYears'],
+      ['hasWorkedFiveOfLastTenYears', 'hasExhaustedUnemploymentBenefit'],
       ['partnerEmployment'],
       ['partnerIncome'],
       ['monthlyChildSupport'],

@@ -20,6 +20,7 @@ export const DEFAULT_SCENARIO_PROFILE: Profile = {
   postcode: '69007',
   employment: 'employed',
   monthlyNetIncome: 1500,
+  hasExhaustedUnemploymentBenefit: true,
   partnerEmployment: 'inactive',
   partnerIncome: 0,
   monthlyChildSupport: 0,

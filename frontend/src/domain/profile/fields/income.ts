@@ -74,9 +74,7 @@ export const INCOME_FIELDS = defineFields({
   },
   hasExhaustedUnemploymentBenefit: {
     type: 'boolean',
-    kind: 'assumed',
-    defaultValue: true,
-    assumption: 'Vous avez épuisé vos droits à l’allocation chômage.',
+    kind: 'required',
     section: 'income',
     appliesWhen: [
       isOneOf('employment', 'jobseeker'),

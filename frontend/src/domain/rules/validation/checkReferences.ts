@@ -28,6 +28,7 @@ export const checkReferences = (release: Release): ValidationError[] => {
     ...checkKey('benefits', 'reduces', 'benefits'),
     ...checkKey('sheets', 'benefitCodes', 'benefits'),
     ...checkKey('sheets', 'relatedSheetIds', 'sheets'),
+    ...checkKey('forms', 'relatedFormIds', 'forms'),
     ...checkKey('dailyQuestions', 'sheetId', 'sheets'),
   ];
 };
