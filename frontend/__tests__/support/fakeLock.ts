@@ -1,1 +1,3 @@
-export const createFakeLock = () => ({});
+export const createFakeLock = (result = 'success') => ({
+  authenticate: jest.fn(async () => result),
+});

@@ -1,3 +1,10 @@
-import type { DeviceLockService } from '../../src/services/deviceLockService';
+import type { AuthenticationResult, DeviceLockService } from '../../src/services/deviceLockService';
+import { readSetting, recordEvent } from './settings';
 
-export const createBrowserLock = (): DeviceLockService => ({});
+/** The `authenticationResult` setting answers in place of the system prompt. */
+export const createBrowserLock = (): DeviceLockService => ({
+  async authenticate() {
+    recordEvent('authenticationPrompts');
+    return readSetting<AuthenticationResult>('authenticationResult', 'success');
+  },
+});

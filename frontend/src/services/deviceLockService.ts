@@ -1,1 +1,7 @@
-export type DeviceLockService = object;
+/** `unsecured`: the phone has neither biometrics nor a passcode, so nobody can be authenticated. */
+export type AuthenticationResult = 'success' | 'cancelled' | 'failed' | 'unsecured';
+
+export interface DeviceLockService {
+  /** Shows the system's biometric or passcode prompt. Never rejects. */
+  authenticate(promptMessage: string): Promise<AuthenticationResult>;
+}

@@ -23,10 +23,13 @@ export interface Report {
   link?: { label: string; url: string };
 }
 
-/** The margins are the body's padding, because expo-print documents `@page` margins for Android only. */
+/**
+ * The margins are the padding of the body, because expo-print documents `@page` margins for Android
+ * only. fitReport.ts repeats the dimensions of the compact density.
+ */
 const STYLE = `
 @page { size: A4; margin: 0; }
-body { margin: 0; padding: 12mm 15mm; color: #003366; font: 9pt/12pt Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
+body { margin: 0; padding: 12mm 15mm; color: #003366; font: 9pt/11pt Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
 body.spacious { font-size: 10.5pt; line-height: 16pt; }
 h1 { margin: 0 0 3pt; font-size: 17pt; line-height: 21pt; }
 h2 { margin: 11pt 0 3pt; padding-bottom: 2pt; border-bottom: 1pt solid #07A3E4; font-size: 11pt; line-height: 14pt; }

@@ -1,3 +1,27 @@
-import type { DeviceLockService } from '../deviceLockService';
+import {
+  authenticateAsync,
+  getEnrolledLevelAsync,
+  type LocalAuthenticationError,
+  SecurityLevel,
+} from 'expo-local-authentication';
 
-export const createDeviceLock = (): DeviceLockService => ({});
+import type { AuthenticationResult, DeviceLockService } from '../deviceLockService';
+
+const CANCELLATION_ERRORS: LocalAuthenticationError[] = [
+  'user_cancel',
+  'system_cancel',
+  'app_cancel',
+];
+
+const promptOwner = async (promptMessage: string): Promise<AuthenticationResult> => {
+  // `isEnrolledAsync` ignores the passcode, and `not_available` also reports a faulty sensor.
+  if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'unsecured';
+
+  const result = await authenticateAsync({ promptMessage });
+  if (result.success) return 'success';
+  return CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
+};
+
+export const createDeviceLock = (): DeviceLockService => ({
+  authenticate: promptMessage => promptOwner(promptMessage).catch(() => 'failed'),
+});
