@@ -2,6 +2,7 @@ import type { KeyValueStorage } from '../services/services';
 import { useClaimStore } from './claimStore';
 import type { Persistence } from './createPersistedStore';
 import { useDailyAnswerStore } from './dailyAnswerStore';
+import { useDraftStore } from './draftStore';
 import { useEntitlementStore } from './entitlementStore';
 import { useFollowUpStore } from './followUpStore';
 import { useLockStore } from './lockStore';
@@ -16,6 +17,7 @@ const ERASABLE_STORES = [
   useProcedureStore,
   useClaimStore,
   useTopicStore,
+  useDraftStore,
   useDailyAnswerStore,
   useFollowUpStore,
   useLockStore,
