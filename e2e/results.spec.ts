@@ -49,7 +49,7 @@ test('pitfall 12: a yearly grant shows its period and its claim window', async (
   await openResultsOf(page, SINGLE_PARENT);
 
   await expect(
-    page.getByRole('button', { name: /^Bourse de collège.*septembre.*€ par an/ })
+    page.getByRole('button', { name: /^Bourse de collège.*€ par an.*septembre/ })
   ).toBeVisible();
 });
 

@@ -45,7 +45,7 @@ const BenefitExplanation = ({ code, onAsk }: Props) => {
         <Banner
           tone="warning"
           icon="clock"
-          message={t('detail.outdated', { years: outdatedYears.join(', ') })}
+          message={t('detail.outdated', { years: outdatedYears.join(t('detail.yearSeparator')) })}
         />
       )}
       {conditions.length > 0 && (
@@ -88,7 +88,7 @@ const BenefitExplanation = ({ code, onAsk }: Props) => {
         <Section title={t('detail.notes')}>
           <Card>
             {notes.map(note => (
-              <IconLine key={note} icon="info" text={note} />
+              <IconLine key={note} isCaption icon="info" text={note} />
             ))}
           </Card>
         </Section>

@@ -18,12 +18,11 @@ interface Props {
 const BenefitRow = ({ row, caption, onPress }: Props) => {
   const { t } = useTranslation('benefits');
   const { amount, period, isMaximum, description } = useBenefitValue(row);
-  const { title, category, payer, claimWindow, period: benefitPeriod } = row.benefit;
-  const isClaimWindowShown =
-    claimWindow !== undefined && benefitPeriod === 'yearly' && !row.isReceived;
+  const { title, category, payer, claimWindow, isAutomatic, period: benefitPeriod } = row.benefit;
+  const isClaimWindowShown = benefitPeriod === 'yearly' && !isAutomatic && !row.isReceived;
   const defaultCaption = [description ?? payer, isClaimWindowShown && claimWindow]
     .filter(Boolean)
-    .join('\n');
+    .join(' ');
 
   return (
     <ListRow
@@ -32,7 +31,7 @@ const BenefitRow = ({ row, caption, onPress }: Props) => {
       title={title}
       caption={caption ?? defaultCaption}
       onPress={onPress}
-      footer={
+      highlight={
         amount !== undefined && (
           <View style={styles.amountLine}>
             {isMaximum && <AppText variant="caption">{t('upTo')}</AppText>}

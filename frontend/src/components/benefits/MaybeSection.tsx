@@ -32,7 +32,12 @@ const MaybeSection = ({ rows, onAsk }: Props) => {
       : navigation.navigate('BenefitDetail', { code });
 
   return (
-    <Section title={t('groups.maybe')} description={t('results.maybeDescription')}>
+    <Section
+      title={t('groups.maybe')}
+      description={
+        rows.some(row => row.missingFields.length > 0) ? t('results.maybeDescription') : undefined
+      }
+    >
       <RowGroup>
         {rows.map(row => (
           <BenefitRow

@@ -32,6 +32,7 @@ const TotalCard = ({ summary: { monthlyTotal, claimableCount, groups }, children
       label={t('total.label')}
       amount={formatWholeEuros(monthlyTotal)}
       period={t('common:periods.monthly')}
+      text={t('total.caption')}
     >
       <IconLine icon="check-circle" iconColor="success" text={counts} />
       {children}

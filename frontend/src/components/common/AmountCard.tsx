@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   stripe: { height: 4 },
-  bottom: { padding: spacing.lg, gap: spacing.sm },
+  bottom: { padding: spacing.lg, gap: spacing.md },
 });
 
 export default AmountCard;

@@ -16,6 +16,8 @@ interface Props {
   tone?: Tone;
   /** Right-aligned; moves under the title on a narrow screen or with large text. */
   value?: ReactNode;
+  /** Shown between the title and the caption, such as an amount. */
+  highlight?: ReactNode;
   /** Shown under the caption, such as a badge. */
   footer?: ReactNode;
   trailingIcon?: IconName;
@@ -28,6 +30,7 @@ const ListRow = ({
   icon,
   tone,
   value,
+  highlight,
   footer,
   trailingIcon = 'chevron-right',
   onPress,
@@ -40,6 +43,7 @@ const ListRow = ({
       {icon && !isCompact && <IconDisc name={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
+        {highlight}
         {caption !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {caption}

@@ -17,13 +17,17 @@ const ValueRow = ({ label, value, isTotal = false }: Props) => {
   return (
     <View accessible style={[styles.row, !isCompact && styles.wideRow]}>
       <AppText
-        variant={isTotal ? 'bodyStrong' : 'body'}
+        variant={isTotal ? 'bodyStrong' : 'caption'}
         color={isTotal ? 'textPrimary' : 'textSecondary'}
         style={!isCompact && styles.wideLabel}
       >
         {label}
       </AppText>
-      <AppText variant="bodyStrong" isTabular style={!isCompact && styles.wideValue}>
+      <AppText
+        variant={isTotal ? 'bodyStrong' : 'captionStrong'}
+        isTabular
+        style={!isCompact && styles.wideValue}
+      >
         {value}
       </AppText>
     </View>

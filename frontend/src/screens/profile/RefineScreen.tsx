@@ -63,8 +63,12 @@ const RefineScreen = ({ navigation }: ScreenProps<'Refine'>) => {
   };
   const benefitTitles = questions
     .find(question => question.field === field)
-    ?.benefitCodes.slice(0, MAX_NAMED_BENEFITS)
-    .map(code => benefits[code]?.title);
+    ?.benefitCodes.flatMap(code => benefits[code] ?? [])
+    .sort(
+      (first, second) => Number(second.period === 'monthly') - Number(first.period === 'monthly')
+    )
+    .slice(0, MAX_NAMED_BENEFITS)
+    .map(({ title }) => title);
 
   return (
     <QuestionPage key={field} header={header} fields={[field]} onAdvance={advance}>
