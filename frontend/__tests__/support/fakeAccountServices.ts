@@ -26,3 +26,19 @@ export const createFakeUpdates = () => {
     emit: event => listeners.forEach(listener => listener(event)),
   };
 };
+
+export const createFakeAuth = (initialEmail = null) => {
+  const listeners = new Set();
+  const reportEmail = email => listeners.forEach(listener => listener(email));
+  return {
+    getEmail: async () => initialEmail,
+    subscribeToEmail: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    requestCode: jest.fn(async () => {}),
+    signIn: jest.fn(async ({ email }) => reportEmail(email)),
+    signOut: jest.fn(async () => reportEmail(null)),
+    deleteAccount: jest.fn(async () => reportEmail(null)),
+  };
+};

@@ -17,14 +17,11 @@ const CodeStep = ({ signIn }: Props) => {
   const { failure, pendingName } = signIn;
 
   const footer = (
-    <>
-      {failure && <RequestErrorBanner error={failure.error} onRetry={failure.retry} />}
-      <Button
-        label={t('signIn.submit')}
-        isBusy={pendingName === 'signIn'}
-        onPress={signIn.submitCode}
-      />
-    </>
+    <Button
+      label={t('signIn.submit')}
+      isBusy={pendingName === 'signIn'}
+      onPress={signIn.submitCode}
+    />
   );
 
   return (
@@ -33,6 +30,7 @@ const CodeStep = ({ signIn }: Props) => {
       subtitle={t('signIn.codeDescription', { email: signIn.recipient })}
       footer={footer}
     >
+      {failure && <RequestErrorBanner error={failure.error} onRetry={failure.retry} />}
       <TextField
         label={t('signIn.codeLabel')}
         hint={t('signIn.codeHint')}

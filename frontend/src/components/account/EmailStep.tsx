@@ -21,19 +21,17 @@ const EmailStep = ({ signIn, children }: Props) => {
   const { failure } = signIn;
 
   const footer = (
-    <>
-      {failure && <RequestErrorBanner error={failure.error} onRetry={failure.retry} />}
-      <Button
-        label={t('signIn.requestCode')}
-        isBusy={signIn.pendingName === 'code'}
-        onPress={signIn.requestCode}
-      />
-    </>
+    <Button
+      label={t('signIn.requestCode')}
+      isBusy={signIn.pendingName === 'code'}
+      onPress={signIn.requestCode}
+    />
   );
 
   return (
     <Screen title={t('title')} subtitle={t('signIn.description')} footer={footer}>
       {children}
+      {failure && <RequestErrorBanner error={failure.error} onRetry={failure.retry} />}
       <View>
         <TextField
           label={t('signIn.emailLabel')}

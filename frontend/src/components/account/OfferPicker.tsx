@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { PaidPlan } from '../../domain/quota/entitlement';
 import type { useOffers } from '../../hooks/account/useOffers';
+import { spacing } from '../../styles/tokens';
 import Banner from '../common/Banner';
-import ChoiceField from '../common/ChoiceField';
+import Field from '../common/Field';
 import Skeleton from '../common/Skeleton';
+import OfferCard from './OfferCard';
 
 interface Props {
   offerState: ReturnType<typeof useOffers>;
@@ -13,7 +16,7 @@ interface Props {
   onChange: (planId: PaidPlan) => void;
 }
 
-const SKELETON_HEIGHTS = [24, 72, 72];
+const SKELETON_HEIGHTS = [24, 112, 112];
 
 const OfferPicker = ({ offerState, planId, error, onChange }: Props) => {
   const { t } = useTranslation(['account', 'common']);
@@ -33,18 +36,21 @@ const OfferPicker = ({ offerState, planId, error, onChange }: Props) => {
     );
   }
   return (
-    <ChoiceField
-      label={t('paywall.offersLabel')}
-      options={offerState.offers.map(offer => ({
-        value: offer.planId,
-        label: t(`plan.${offer.planId}`),
-        description: t(`paywall.offerTerms.${offer.planId}`, { price: offer.price }),
-      }))}
-      value={planId}
-      error={error}
-      onChange={onChange}
-    />
+    <Field label={t('paywall.offersLabel')} error={error}>
+      <View role="radiogroup" aria-label={t('paywall.offersLabel')} style={styles.offers}>
+        {offerState.offers.map(offer => (
+          <OfferCard
+            key={offer.planId}
+            offer={offer}
+            isSelected={offer.planId === planId}
+            onPress={() => onChange(offer.planId)}
+          />
+        ))}
+      </View>
+    </Field>
   );
 };
+
+const styles = StyleSheet.create({ offers: { gap: spacing.sm } });
 
 export default OfferPicker;

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import FreeFeatureList from '../../components/account/FreeFeatureList';
 import OfferPicker from '../../components/account/OfferPicker';
@@ -46,8 +47,14 @@ const OffersPage = () => {
   const { pendingName, failure, runRequest, clearFailure } = useRequest<'purchase'>();
   const [planId, setPlanId] = useState<PaidPlan | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasOffers = offerState.status === 'loaded' && offerState.offers.length > 0;
   const limit = FREE_TOPIC_LIMIT;
+
+  // The button is pinned, so its error can be out of view.
+  useEffect(() => {
+    if (failure) scrollRef.current?.scrollTo({ y: 0 });
+  }, [failure]);
 
   const selectPlan = (selectedPlanId: PaidPlan) => {
     clearFailure();
@@ -63,21 +70,7 @@ const OffersPage = () => {
   };
 
   const footer = (
-    <>
-      {failure && (
-        <RequestErrorBanner
-          error={failure.error}
-          onRetry={failure.retry}
-          offlineMessage={t('paywall.offlineMessage')}
-          fallbackMessage={t('paywall.storeError')}
-        />
-      )}
-      <Button
-        label={t('common:actions.continue')}
-        isBusy={pendingName !== null}
-        onPress={purchase}
-      />
-    </>
+    <Button label={t('common:actions.continue')} isBusy={pendingName !== null} onPress={purchase} />
   );
 
   return (
@@ -87,8 +80,17 @@ const OffersPage = () => {
         remainingTopicCount === 0 ? t('paywall.exhaustedTitle', { limit }) : t('paywall.title')
       }
       subtitle={t('paywall.resetDate', { limit, date: formatDate(resetDate) })}
+      scrollRef={scrollRef}
       footer={hasOffers ? footer : undefined}
     >
+      {failure && (
+        <RequestErrorBanner
+          error={failure.error}
+          onRetry={failure.retry}
+          offlineMessage={t('paywall.offlineMessage')}
+          fallbackMessage={t('paywall.storeError')}
+        />
+      )}
       <View style={styles.offers}>
         <OfferPicker
           offerState={offerState}
