@@ -4,8 +4,8 @@ from enum import StrEnum
 from heapq import nlargest
 
 CANDIDATE_COUNT = 3
-MIN_COVERAGE = 0.5
-MIN_ANSWER_PROBABILITY = 0.7
+MIN_COVERAGE = 0.6
+MIN_ANSWER_PROBABILITY = 0.65
 
 
 class Outcome(StrEnum):
