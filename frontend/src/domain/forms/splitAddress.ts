@@ -9,6 +9,10 @@ export interface AddressParts {
 const ADDRESS_PATTERN =
   /^(?:(.*?),\s*)??(\d{1,4}(?:-\d{1,4})?(?:\s*(?:bis|ter|quater|[a-d]))?)[\s,]+(?![eè]m?e?\s|er\s|étage)([^\d\s,][^,]*)(?:,(.*))?$/i;
 
+/** Starts a complement that was typed without a comma, such as « bât. B ». */
+const COMPLEMENT_PATTERN =
+  /\s(?:b[âa]t(?:iment)?|app?t|appartement|escalier)[.\s]+\w{1,4}(?:\s|$)/i;
+
 /** Splits `addressLine` for forms that have a box per part. No word of it is dropped. */
 export const splitAddress = (addressLine: string): AddressParts => {
   const match = ADDRESS_PATTERN.exec(addressLine.trim());
@@ -16,10 +20,14 @@ export const splitAddress = (addressLine: string): AddressParts => {
     return { streetNumber: '', streetName: addressLine.trim(), addressComplement: '' };
   }
 
-  const [, prefix = '', streetNumber = '', streetName = '', suffix = ''] = match;
+  const [, prefix = '', streetNumber = '', street = '', suffix = ''] = match;
+  const complementIndex = COMPLEMENT_PATTERN.exec(street)?.index ?? street.length;
   return {
     streetNumber: streetNumber.replace(/\s/g, ''),
-    streetName: streetName.trim(),
-    addressComplement: [prefix.trim(), suffix.trim()].filter(Boolean).join(', '),
+    streetName: street.slice(0, complementIndex).trim(),
+    addressComplement: [prefix, street.slice(complementIndex), suffix]
+      .map(part => part.trim())
+      .filter(Boolean)
+      .join(', '),
   };
 };

@@ -19,7 +19,7 @@ const OTHER_INCOME_FIELDS: FieldName[] = [
 const joinParts = (parts: (string | null | undefined | false)[], separator = ', '): string =>
   parts.filter(Boolean).join(separator);
 
-/** Words the household's answers. Nationality and health are left out of a page meant for others. */
+/** Words the household's answers. The residence status stays off a page meant for others. */
 export const describeSituation = (
   t: TFunction<['summary', 'common']>,
   storedProfile: Profile,
