@@ -44,7 +44,7 @@ test('acceptance 2: a tenant gets housing aid, with its reasons', async ({ page 
 
   await expect(page.getByText('Éligible', { exact: true })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Pourquoi vous y avez droit' })).toBeVisible();
-  await expect(getVisibleText(page, /Vous .*loyer de 550\s€/)).toBeVisible();
+  await expect(getVisibleText(page, /Vous payez 550\s€ de loyer/)).toBeVisible();
 });
 
 test('acceptance 3: without an income, benefits are to be confirmed and name it', async ({

@@ -2,7 +2,11 @@ import { loadCachedContent, refreshContent, useContentStore } from '../../src/st
 import { createMemoryStorage } from '../support/fakeServices';
 
 const BUNDLED_RELEASE = useContentStore.getState().release;
-const NEW_RELEASE = { ...BUNDLED_RELEASE, rulesetVersion: 'new', publishedAt: '2099-01-01T00:00:00Z' };
+const NEW_RELEASE = {
+  ...BUNDLED_RELEASE,
+  rulesetVersion: 'new',
+  publishedAt: '2099-01-01T00:00:00Z',
+};
 
 const getVersion = () => useContentStore.getState().release.rulesetVersion;
 const download = (release, storage = createMemoryStorage()) =>
@@ -51,22 +55,31 @@ it('uses a downloaded release even when it cannot be cached', async () => {
   expect(getVersion()).toBe('new');
 });
 
-it.each(['manifest', 'benefits'])('falls back to the bundled release when the cached %s is corrupt', async key => {
-  const storage = createMemoryStorage();
-  await download(NEW_RELEASE, storage);
-  storage.values.set(`pecule:content:${key}`, '{}');
+it.each(['manifest', 'benefits'])(
+  'falls back to the bundled release when the cached %s is corrupt',
+  async key => {
+    const storage = createMemoryStorage();
+    await download(NEW_RELEASE, storage);
+    storage.values.set(`pecule:content:${key}`, '{}');
 
-  await restart(storage);
+    await restart(storage);
 
-  expect(getVersion()).toBe(BUNDLED_RELEASE.rulesetVersion);
-});
+    expect(getVersion()).toBe(BUNDLED_RELEASE.rulesetVersion);
+  }
+);
 
 it('never mixes two releases when the app is killed while caching', async () => {
   const storage = createMemoryStorage();
   await download(NEW_RELEASE, storage);
   const { setItem } = storage;
-  jest.spyOn(storage, 'setItem').mockImplementationOnce(setItem).mockRejectedValue(new Error('killed'));
-  await download({ ...NEW_RELEASE, rulesetVersion: 'newer', publishedAt: '2099-02-01T00:00:00Z' }, storage);
+  jest
+    .spyOn(storage, 'setItem')
+    .mockImplementationOnce(setItem)
+    .mockRejectedValue(new Error('killed'));
+  await download(
+    { ...NEW_RELEASE, rulesetVersion: 'newer', publishedAt: '2099-02-01T00:00:00Z' },
+    storage
+  );
 
   await restart(storage);
 

@@ -7,7 +7,12 @@ import { createMemoryStorage } from '../support/fakeServices';
 const KEY = 'pecule:user:counter';
 
 const createCounterStore = (migrations = []) =>
-  createPersistedStore({ name: 'counter', schema: z.object({ count: z.number() }), initialState: { count: 0 }, migrations });
+  createPersistedStore({
+    name: 'counter',
+    schema: z.object({ count: z.number() }),
+    initialState: { count: 0 },
+    migrations,
+  });
 const flushWrites = () => jest.advanceTimersByTimeAsync(0);
 const readStoredCount = storage => JSON.parse(storage.values.get(KEY)).state.count;
 

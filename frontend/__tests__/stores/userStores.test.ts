@@ -9,11 +9,16 @@ const CORRUPT_PROFILE = '{"version":1,"state":{"profile":{"birthName":"Marqueur'
 
 const flushWrites = () => jest.advanceTimersByTimeAsync(0);
 const createServices = storage =>
-  createFakeServices({ storage, assistant: { deleteTopics: jest.fn().mockRejectedValue(new Error('offline')) } });
+  createFakeServices({
+    storage,
+    assistant: { deleteTopics: jest.fn().mockRejectedValue(new Error('offline')) },
+  });
 
 describe('with an unreadable profile', () => {
   it('reports the failure', async () => {
-    expect(await loadUserStores(createMemoryStorage({ [PROFILE_KEY]: CORRUPT_PROFILE }))).toBe(false);
+    expect(await loadUserStores(createMemoryStorage({ [PROFILE_KEY]: CORRUPT_PROFILE }))).toBe(
+      false
+    );
   });
 
   it('keeps a copy when the user continues without it', async () => {

@@ -33,7 +33,9 @@ describe.each([
     ['warning', [...NEUTRALS, 'warningSurface'], TEXT_RATIO],
     ['danger', [...NEUTRALS, 'dangerSurface'], TEXT_RATIO],
   ])('%s meets WCAG AA on %j', (foreground, backgrounds, minimumRatio) => {
-    const ratios = backgrounds.map(background => getContrast(colors[foreground], colors[background]));
+    const ratios = backgrounds.map(background =>
+      getContrast(colors[foreground], colors[background])
+    );
 
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(minimumRatio);
   });

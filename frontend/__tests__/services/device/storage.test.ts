@@ -1,9 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
-import { createDeviceSecureStorage, createDeviceStorage, MAX_VALUE_BYTES } from '../../../src/services/device/storage';
+import {
+  createDeviceSecureStorage,
+  createDeviceStorage,
+  MAX_VALUE_BYTES,
+} from '../../../src/services/device/storage';
 
-jest.mock('expo-secure-store', () => ({ WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6, setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
+  setItemAsync: jest.fn(),
+}));
 
 it('stores a value at the size limit', async () => {
   const storage = createDeviceStorage();
@@ -17,7 +24,9 @@ it('keeps the previous value instead of writing one that Android could not read 
   const storage = createDeviceStorage();
   await storage.setItem('key', 'previous');
 
-  await expect(storage.setItem('key', 'é'.repeat(MAX_VALUE_BYTES / 2 + 1))).rejects.toThrow(RangeError);
+  await expect(storage.setItem('key', 'é'.repeat(MAX_VALUE_BYTES / 2 + 1))).rejects.toThrow(
+    RangeError
+  );
 
   expect(await AsyncStorage.getItem('key')).toBe('previous');
 });
@@ -25,5 +34,7 @@ it('keeps the previous value instead of writing one that Android could not read 
 it('keeps secrets out of backups and of other devices', async () => {
   await createDeviceSecureStorage().setItem('token', 'secret');
 
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('token', 'secret', { keychainAccessible: 6 });
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('token', 'secret', {
+    keychainAccessible: 6,
+  });
 });

@@ -25,7 +25,7 @@ const ChoiceField = <Value extends string | number | boolean>({
   onChange,
   ...fieldProps
 }: Props<Value>) => (
-  <Field {...fieldProps}>
+  <Field isErrorAbove {...fieldProps}>
     <View role="radiogroup" aria-label={fieldProps.label} style={styles.options}>
       {options.map(option => (
         <ChoiceCard

@@ -13,8 +13,13 @@ export interface FieldProps {
   error?: string;
 }
 
+interface Props extends PropsWithChildren<FieldProps> {
+  /** For a list of choices, whose end may be off screen. */
+  isErrorAbove?: boolean;
+}
+
 /** Lays out the label, hint and error of a control. */
-const Field = ({ label, isLabelHidden, hint, error, children }: PropsWithChildren<FieldProps>) => {
+const Field = ({ label, isLabelHidden, hint, error, isErrorAbove, children }: Props) => {
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
   }, [error]);
@@ -27,7 +32,7 @@ const Field = ({ label, isLabelHidden, hint, error, children }: PropsWithChildre
           {hint}
         </AppText>
       )}
-      {children}
+      {!isErrorAbove && children}
       {error !== undefined && (
         <View role="alert" style={styles.error}>
           <Icon name="alert-circle" color="danger" size={20} />
@@ -36,6 +41,7 @@ const Field = ({ label, isLabelHidden, hint, error, children }: PropsWithChildre
           </AppText>
         </View>
       )}
+      {isErrorAbove && children}
     </View>
   );
 };

@@ -6,11 +6,11 @@ import type { AnswerForm } from '../../hooks/profile/useAnswerForm';
 import ChoiceField from '../common/ChoiceField';
 import DateField from '../common/DateField';
 import type { FieldProps } from '../common/Field';
-import MultiChoiceField from '../common/MultiChoiceField';
 import TextField from '../common/TextField';
 import BirthDateField from './BirthDateField';
 import ChildrenField from './ChildrenField';
 import ReceivedBenefitsField from './ReceivedBenefitsField';
+import SituationsField from './SituationsField';
 
 interface Props {
   question: Question;
@@ -67,7 +67,7 @@ const QuestionControl = ({ question, form, isLabelHidden = false, onSubmit }: Pr
       );
     case 'multi_choice':
       return (
-        <MultiChoiceField
+        <SituationsField
           {...fieldProps}
           options={question.choices}
           values={draft as string[]}

@@ -2,6 +2,7 @@ import { checkBenefitRules, checkScenarios } from './checkBenefits';
 import { checkOfficialUrls } from './checkOfficialUrls';
 import { checkParameters } from './checkParameters';
 import { checkPlaceholders } from './checkPlaceholders';
+import { checkReferences } from './checkReferences';
 import { checkCycles, checkDuplicateNames, checkFormulas } from './checkRules';
 import { checkSchema } from './checkSchema';
 import type { ValidationError } from './errorCodes';
@@ -24,6 +25,7 @@ export const validateRelease = (data: unknown, date: string): ValidationError[] 
     // A faulty rule would fail every scenario that reads it and bury its own error.
     ...(ruleErrors.length === 0 ? checkScenarios(release) : []),
     ...checkPlaceholders(release),
+    ...checkReferences(release),
     ...checkOfficialUrls(release),
   ];
 };
