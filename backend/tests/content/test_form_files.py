@@ -24,6 +24,7 @@ from tests.content.helpers import (
     submit_page,
 )
 
+NAME_ENTRY = {"label": "Nom", "layout": "field", "value": "birthName"}
 PINNED_PDF = generate_pdf("Nom", "Prénoms")
 OTHER_EDITION_PDF = generate_pdf("Nom", "Prénoms", "Commune")
 PINNED_SHA256 = hashlib.sha256(PINNED_PDF).hexdigest()
@@ -35,7 +36,7 @@ def create_template(official_url="https://www.formulaires.service-public.gouv.fr
         "cerfaNumber": "12345*02",
         "officialUrl": official_url,
         "sha256": PINNED_SHA256,
-        "fields": [{"label": "Nom", "fieldNames": ["Nom", "Prénoms"], "fontSize": 9}],
+        "fields": [NAME_ENTRY | {"fieldNames": ["Nom", "Prénoms"]}],
     }
     create_active_release(forms={"claim": template})
     return get_item("forms", "claim")
@@ -214,9 +215,24 @@ def test_map_with_an_absent_field_cannot_be_published(
     assert raised.value.errors[0]["details"] == {"names": "Nome"}
 
 
-def test_editing_a_map_entry_keeps_its_settings(template, editor_client):
-    submit_page(editor_client, get_item_url(template), {"fields-0-field_names": "NOM"})
+def test_map_entry_keeps_only_the_keys_of_its_layout(template, editor_client):
+    position = {"layout": "position", "page": 1, "x": 30, "y": "650,5", "width": 90}
 
-    assert get_item("forms", "claim").data["fields"] == [
-        {"label": "Nom", "fieldNames": ["NOM"], "fontSize": 9}
-    ]
+    submit_page(
+        editor_client,
+        get_item_url(template),
+        {f"fields-0-{name}": value for name, value in position.items()},
+    )
+
+    assert get_item("forms", "claim").data["fields"] == [NAME_ENTRY | position | {"y": 650.5}]
+
+
+def test_new_map_entry_applies_to_every_benefit(template, editor_client):
+    changes = {"fields-TOTAL_FORMS": 2, "fields-1-label": "Signature", "fields-1-layout": "manual"}
+
+    submit_page(editor_client, get_item_url(template), changes)
+
+    assert get_item("forms", "claim").data["fields"][1] == {
+        "label": "Signature",
+        "layout": "manual",
+    }

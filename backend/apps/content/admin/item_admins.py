@@ -1,5 +1,5 @@
 from datetime import date
-from typing import Any
+from typing import Any, ClassVar
 
 from django.contrib import admin
 from django.db.models import QuerySet
@@ -27,8 +27,8 @@ class ItemAdmin(admin.ModelAdmin[ContentItem]):
     """Keeps the admin's list and history, and replaces its forms with the views of `views/`."""
 
     actions = None
-    list_display = ("show_title", "slug", "show_status")
-    list_filter = ("status",)
+    list_display = ["show_title", "slug", "show_status"]
+    list_filter: ClassVar[list[Any]] = ["status"]
     search_fields = ("slug", "data")
     show_facets = admin.ShowFacets.NEVER
 
@@ -75,7 +75,7 @@ class ItemAdmin(admin.ModelAdmin[ContentItem]):
 
 
 class ParameterAdmin(ItemAdmin):
-    list_display = ("show_title", "slug", "show_value", "show_revaluation_date", "show_status")
+    list_display = ["show_title", "slug", "show_value", "show_revaluation_date", "show_status"]
 
     @admin.display(description="dernière valeur")
     def show_value(self, item: ContentItem) -> str:
@@ -104,7 +104,7 @@ class RuleHolderAdmin(ItemAdmin):
 
 
 class BenefitAdmin(RuleHolderAdmin):
-    list_display = ("show_title", "slug", "show_category", "show_status")
+    list_display = ["show_title", "slug", "show_category", "show_status"]
 
     @admin.display(description="thème")
     def show_category(self, item: ContentItem) -> str | None:
@@ -126,8 +126,8 @@ class ReviewDueFilter(admin.SimpleListFilter):
 
 
 class FactSheetAdmin(ItemAdmin):
-    list_display = ("show_title", "slug", "show_review_date", "show_status")
-    list_filter = ("status", ReviewDueFilter)
+    list_display = ["show_title", "slug", "show_review_date", "show_status"]
+    list_filter = ["status", ReviewDueFilter]
 
     @admin.display(description="vérifiée le", empty_value="Jamais")
     def show_review_date(self, item: ContentItem) -> date | None:
@@ -135,7 +135,7 @@ class FactSheetAdmin(ItemAdmin):
 
 
 class DailyQuestionAdmin(ItemAdmin):
-    list_display = ("show_title", "show_date", "show_status")
+    list_display = ["show_title", "show_date", "show_status"]
 
     @admin.display(description="parution", empty_value="À son tour")
     def show_date(self, item: ContentItem) -> date | None:

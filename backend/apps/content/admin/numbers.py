@@ -51,14 +51,14 @@ def format_parameter_value(value: ParameterValue, *, is_ratio: bool) -> str:
     return f" {CELL_SEPARATOR} ".join(rows) + (f" {CELL_SEPARATOR}" if len(rows) == 1 else "")
 
 
+def parse_number_list(text: str, *, is_ratio: bool) -> list[float]:
+    cells = text.strip().removesuffix(CELL_SEPARATOR).split(CELL_SEPARATOR)
+    return [parse_number(cell, is_ratio=is_ratio) for cell in cells]
+
+
 def parse_parameter_value(text: str, *, is_ratio: bool) -> ParameterValue:
-    lines = [line.strip() for line in text.splitlines() if line.strip()]
     rows = [
-        [
-            parse_number(cell, is_ratio=is_ratio)
-            for cell in line.removesuffix(CELL_SEPARATOR).split(CELL_SEPARATOR)
-        ]
-        for line in lines
+        parse_number_list(line, is_ratio=is_ratio) for line in text.splitlines() if line.strip()
     ]
     if len(rows) > 1:
         return rows

@@ -61,7 +61,12 @@ class JsonForm(forms.Form):
         choices: list[tuple[Any, Any]] = list(field.choices)  # type: ignore[arg-type]
         known_values = {value for value, _ in choices} | {None}
         values = current if isinstance(current, list) else [current]
-        field.choices = choices + [(value, value) for value in values if value not in known_values]
+        choices += [(value, value) for value in values if value not in known_values]
+        if isinstance(current, list):
+            # Checked options come first and keep their stored order.
+            positions = {value: index for index, value in enumerate(current)}
+            choices.sort(key=lambda choice: positions.get(choice[0], len(positions)))
+        field.choices = choices
 
     def build_value(self) -> JsonObject:
         """Return `source` with the changed fields written over it."""
@@ -103,6 +108,43 @@ class RowForm(JsonForm):
     def __init__(self, *args: Any, parent: JsonForm, **options: Any) -> None:
         self.parent = parent
         super().__init__(*args, **options)
+
+
+class UnionRowForm(RowForm):
+    """A row whose field `kind_field_name` decides which of the other fields apply."""
+
+    kind_field_name: str
+    field_names_by_kind: dict[str, tuple[str, ...]]
+
+    def __init__(self, *args: Any, **options: Any) -> None:
+        super().__init__(*args, **options)
+        self.fields[self.kind_field_name].widget.attrs["data-selects-kind"] = True
+        for name, field in self.fields.items():
+            if kinds := self.list_kinds(name):
+                field.widget.attrs["data-kinds"] = " ".join(kinds)
+
+    def list_kinds(self, field_name: str) -> list[str]:
+        return [kind for kind, names in self.field_names_by_kind.items() if field_name in names]
+
+    def list_unused_field_names(self) -> list[str]:
+        kind = self.cleaned_data.get(self.kind_field_name)
+        return [
+            name for name in self.fields if (kinds := self.list_kinds(name)) and kind not in kinds
+        ]
+
+    def clean(self) -> dict[str, Any]:
+        for name in self.list_unused_field_names():
+            self.errors.pop(name, None)
+            self.cleaned_data[name] = None
+        return self.cleaned_data
+
+    def build_value(self) -> JsonObject:
+        if not self.has_changed():
+            return self.source
+        unused_keys = {get_key_path(name)[0] for name in self.list_unused_field_names()}
+        return {
+            key: value for key, value in super().build_value().items() if key not in unused_keys
+        }
 
 
 @dataclass(frozen=True)

@@ -1,9 +1,7 @@
-from typing import Any
-
 from django import forms
 
 from apps.content.admin.forms import choices
-from apps.content.admin.forms.base import JsonForm, RowForm, RowList, get_key_path
+from apps.content.admin.forms.base import JsonForm, RowForm, RowList, UnionRowForm
 from apps.content.admin.forms.fields import (
     FormulaField,
     HttpsUrlField,
@@ -14,18 +12,13 @@ from apps.content.admin.forms.fields import (
     LinesField,
     NumberField,
     ObjectPresenceField,
+    OptionalLinesField,
     OptionField,
     PairsField,
     TextField,
 )
 from apps.content.snapshots import JsonObject, Section
 
-DEADLINE_FIELD_NAMES = {
-    "fixed": ("date",),
-    "yearly": ("day", "month"),
-    "after_event": ("event_label", "offset__months", "offset__days", "repeat_every_months"),
-}
-REQUIRED_DEADLINE_FIELD_NAMES = ("date", "day", "month", "event_label")
 BENEFIT_LIST_HELP = "Un identifiant d’aide par ligne."
 MESSAGE_HELP = "Affiché à l’usager. {nom} insère la valeur d’un barème ou d’une règle."
 
@@ -74,12 +67,8 @@ class CalculationForm(JsonForm):
         required=False,
         help_text="L’aide n’entre dans le total que dans ce cas.",
     )
-    excludes = LinesField(
-        "Aides non cumulables", rows=2, required=False, help_text=BENEFIT_LIST_HELP
-    )
-    reduces = LinesField(
-        "Aides diminuées d’autant", rows=2, required=False, help_text=BENEFIT_LIST_HELP
-    )
+    excludes = OptionalLinesField("Aides non cumulables", rows=2, help_text=BENEFIT_LIST_HELP)
+    reduces = OptionalLinesField("Aides diminuées d’autant", rows=2, help_text=BENEFIT_LIST_HELP)
 
 
 class RuleGroupForm(JsonForm):
@@ -109,37 +98,30 @@ class CopyAnswerForm(RowForm):
     answer = OptionField("Réponse du dossier", choices.ANSWERS)
 
 
-class DeadlineForm(RowForm):
+class DeadlineForm(UnionRowForm):
+    kind_field_name = "kind"
+    field_names_by_kind = {
+        "fixed": ("date",),
+        "yearly": ("day", "month"),
+        "after_event": ("event_label", "offset__months", "offset__days", "repeat_every_months"),
+    }
+
     id = IdentifierField("Identifiant")
     label = TextField("Action à faire")
     kind = OptionField("Quand", choices.DEADLINE_KINDS)
-    date = IsoDateField("Date", required=False)
-    day = forms.IntegerField(label="Jour", min_value=1, max_value=31, required=False)
-    month = forms.IntegerField(label="Mois", min_value=1, max_value=12, required=False)
-    event_label = TextField("Date demandée à l’usager", required=False)
+    date = IsoDateField("Date")
+    day = forms.IntegerField(label="Jour", min_value=1, max_value=31)
+    month = forms.IntegerField(label="Mois", min_value=1, max_value=12)
+    event_label = TextField("Date demandée à l’usager")
     offset__months = forms.IntegerField(label="Mois après", required=False)
     offset__days = forms.IntegerField(label="Jours après", required=False)
     repeat_every_months = forms.IntegerField(
         label="Répéter tous les (mois)", min_value=1, required=False
     )
 
-    def clean(self) -> dict[str, Any]:
-        for name in DEADLINE_FIELD_NAMES.get(self.cleaned_data.get("kind", ""), ()):
-            is_empty = name not in self.errors and self.cleaned_data[name] is None
-            if is_empty and name in REQUIRED_DEADLINE_FIELD_NAMES:
-                self.add_error(name, self.fields[name].error_messages["required"])
-        return self.cleaned_data
-
     def build_value(self) -> JsonObject:
         data = super().build_value()
-        data.setdefault("offset", {})
-        unused_keys = {
-            get_key_path(name)[0]
-            for kind, names in DEADLINE_FIELD_NAMES.items()
-            for name in names
-            if kind != data["kind"]
-        }
-        return {key: value for key, value in data.items() if key not in unused_keys}
+        return data | {"offset": data.get("offset", {})} if data["kind"] == "after_event" else data
 
 
 class ScenarioForm(RowForm):

@@ -97,3 +97,36 @@ ANSWERS = {
     "parentsAnnualIncome": "Revenu annuel des parents",
     "referenceTaxIncome": "Revenu fiscal de référence",
 }
+
+FORM_LAYOUTS = {
+    "field": "Dans un champ",
+    "cells": "Réparti sur plusieurs champs",
+    "position": "À une position de la page",
+    "manual": "À compléter par l’usager",
+}
+
+FORM_VALUES = {
+    key: ANSWERS[key]
+    for key in (
+        "birthName",
+        "firstNames",
+        "birthDate",
+        "partnerBirthDate",
+        "addressLine",
+        "postcode",
+        "city",
+        "fullAddress",
+    )
+} | {
+    "birthNameThenFirstNames": "Nom de naissance, puis prénoms",
+    "streetNumber": "Numéro dans la rue",
+    "streetName": "Nom de la rue",
+    "addressComplement": "Complément d’adresse",
+    "workIncome": "Revenu d’activité",
+    "retirementIncome": "Retraite",
+    "unemploymentIncome": "Allocation chômage",
+    "partnerWorkIncome": "Revenu d’activité du conjoint",
+    "partnerRetirementIncome": "Retraite du conjoint",
+    "partnerUnemploymentIncome": "Allocation chômage du conjoint",
+    "childSupport": "Pension alimentaire",
+}

@@ -6,7 +6,6 @@ from datetime import date
 from typing import Any
 
 from django import forms
-from django.contrib.admin.widgets import FilteredSelectMultiple
 from django.core.exceptions import ValidationError
 from django.core.validators import RegexValidator
 
@@ -15,6 +14,7 @@ from apps.content.admin.numbers import (
     format_number,
     format_parameter_value,
     parse_number,
+    parse_number_list,
     parse_parameter_value,
 )
 from apps.content.models import ContentItem
@@ -104,6 +104,24 @@ class LinesField(TextField):
 
     def get_empty_value(self) -> Any:
         return []
+
+
+class OptionalLinesField(LinesField):
+    """A list whose key is removed when it is empty."""
+
+    def __init__(self, label: str, **options: Any) -> None:
+        super().__init__(label, required=False, **options)
+
+    def get_empty_value(self) -> Any:
+        return None
+
+
+class NumberListField(TextField):
+    def format_value(self, value: Any) -> str:
+        return format_parameter_value(value, is_ratio=False)
+
+    def parse_text(self, text: str) -> Any:
+        return parse_number_list(text, is_ratio=False)
 
 
 def split_pairs(text: str) -> Iterator[tuple[str, str]]:
@@ -219,7 +237,7 @@ class ItemListField(forms.MultipleChoiceField):
         super().__init__(
             label=label,
             choices=lambda: list_item_choices(section),
-            widget=FilteredSelectMultiple(label.lower(), is_stacked=False),
+            widget=forms.CheckboxSelectMultiple,
             required=False,
             **options,
         )

@@ -1,42 +1,53 @@
-from typing import Any
-
 from django import forms
 from django.core.exceptions import ValidationError
 
-from apps.content.admin.forms.base import JsonForm, RowForm, RowList
-from apps.content.admin.forms.fields import HttpsUrlField, JsonPairsField, LinesField, TextField
+from apps.content.admin.forms import choices
+from apps.content.admin.forms.base import JsonForm, RowList, UnionRowForm
+from apps.content.admin.forms.fields import (
+    HttpsUrlField,
+    LinesField,
+    NumberField,
+    NumberListField,
+    OptionalLinesField,
+    OptionField,
+    TextField,
+)
 from apps.content.exceptions import FormFileTooLargeError, InvalidFormFileError
 from apps.content.services.form_files import MAX_FORM_FILE_BYTES, PdfDocument, read_pdf
-from apps.content.snapshots import JsonObject
-
-NAMED_ENTRY_KEYS = ("label", "fieldNames")
 
 
 class FormTemplateForm(JsonForm):
     title = TextField("Titre")
     cerfa_number = TextField("Numéro Cerfa", help_text="Par exemple 12504*14.")
     official_url = HttpsUrlField("Adresse du formulaire vierge")
+    description = TextField(
+        "Description", rows=2, required=False, help_text="Quand il sert, ou qui le signe."
+    )
+    related_form_ids = OptionalLinesField(
+        "Formulaires proposés ensuite", rows=2, help_text="Un identifiant par ligne."
+    )
+    is_uppercase = forms.BooleanField(label="À remplir en majuscules", required=False)
 
 
-class FieldMapEntryForm(RowForm):
-    """The app defines the other keys of an entry, so they are edited together as `settings`."""
+class FieldMapEntryForm(UnionRowForm):
+    kind_field_name = "layout"
+    field_names_by_kind = {
+        "field": ("value", "field_names"),
+        "cells": ("value", "field_names", "cell_lengths"),
+        "position": ("value", "page", "x", "y", "width", "cell_count"),
+    }
 
     label = TextField("Libellé")
-    field_names = LinesField("Champs du PDF", rows=2, required=False)
-    settings = JsonPairsField("Réglages", rows=2, required=False)
-
-    def __init__(self, *args: Any, source: JsonObject, **options: Any) -> None:
-        named = {key: value for key, value in source.items() if key in NAMED_ENTRY_KEYS}
-        settings = {key: value for key, value in source.items() if key not in NAMED_ENTRY_KEYS}
-        super().__init__(*args, source=source and named | {"settings": settings}, **options)
-        self.entry = source
-
-    def build_value(self) -> JsonObject:
-        if not self.has_changed():
-            return self.entry
-        data = super().build_value()
-        settings = data.pop("settings")
-        return {key: value for key, value in data.items() if value} | dict(settings)
+    layout = OptionField("Remplissage", choices.FORM_LAYOUTS)
+    value = OptionField("Réponse du dossier", choices.FORM_VALUES)
+    field_names = LinesField("Champs du PDF", rows=2)
+    cell_lengths = NumberListField("Caractères par champ (2 ; 2 ; 4)", required=False)
+    page = forms.IntegerField(label="Page", min_value=1)
+    x = NumberField("Depuis la gauche")
+    y = NumberField("Depuis le bas")
+    width = NumberField("Largeur")
+    cell_count = forms.IntegerField(label="Cases imprimées", min_value=1, required=False)
+    benefit_codes = OptionalLinesField("Seulement pour ces aides", rows=1)
 
 
 class PdfUploadForm(forms.Form):
@@ -64,5 +75,5 @@ FIELD_MAP = RowList(
     "Ajouter une case",
     FieldMapEntryForm,
     help_text="Copiez les noms des champs depuis l’onglet « Fichier PDF », un par ligne. "
-    "Les réglages s’écrivent nom = valeur : prenez modèle sur une case existante.",
+    "Les positions et les largeurs sont en points.",
 )

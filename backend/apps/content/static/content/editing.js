@@ -1,5 +1,15 @@
 'use strict';
 
+/** Shows only the fields that apply to the kind chosen in `select`. */
+const showFieldsOfKind = select => {
+  for (const input of select.closest('.row').querySelectorAll('[data-kinds]')) {
+    input.closest('.field').hidden = !input.dataset.kinds.split(' ').includes(select.value);
+  }
+};
+
+const showFieldsOfKinds = () =>
+  document.querySelectorAll('[data-selects-kind]').forEach(showFieldsOfKind);
+
 const addRow = section => {
   const countInput = section.querySelector('[name$="-TOTAL_FORMS"]');
   const template = section.querySelector('template');
@@ -8,6 +18,7 @@ const addRow = section => {
     template.innerHTML.replaceAll('__prefix__', countInput.value)
   );
   countInput.value = Number(countInput.value) + 1;
+  showFieldsOfKinds();
   template.previousElementSibling.querySelector('input, textarea, select').focus();
 };
 
@@ -27,7 +38,9 @@ document.addEventListener('click', event => {
 
 document.addEventListener('change', event => {
   if (event.target.dataset.insertsInto) insertChosenName(event.target);
+  showFieldsOfKinds();
 });
+showFieldsOfKinds();
 
 const editorForm = document.querySelector('form.editor');
 editorForm?.addEventListener('input', () => editorForm.toggleAttribute('data-has-changes', true));

@@ -12,11 +12,12 @@
   flex: 1 1 45%;
   min-width: min(200px, 100%);
 
-  &:is(.textarea, .filteredselectmultiple, .checkbox) {
+  &:is(.textarea, .checkboxselectmultiple, .checkbox) {
     flex-basis: 100%;
   }
 
-  & > label {
+  & > label,
+  & legend {
     display: block;
     margin-bottom: 4px;
     font-weight: 600;
@@ -63,8 +64,17 @@
     white-space: pre;
   }
 
-  & .selector-chosen-title {
-    background: var(--surface-tint);
+  & fieldset {
+    border: 0;
+  }
+
+  & fieldset > div {
+    max-height: 220px;
+    padding: 8px 12px;
+    overflow-y: auto;
+    border: 1px solid var(--control-border);
+    border-radius: 10px;
+    line-height: 1.8;
   }
 
   &[data-name='title'] {
@@ -97,15 +107,5 @@
 
   &:has([name$='-DELETE']:checked) .field:not(.checkbox) {
     opacity: 0.5;
-  }
-}
-
-/* A deadline shows only the fields of its kind. */
-[data-prefix='deadlines'] .row {
-  &:not(:has([value='fixed']:checked)) [data-name='date'],
-  &:not(:has([value='yearly']:checked)) :is([data-name='day'], [data-name='month']),
-  &:not(:has([value='after_event']:checked))
-    :is([data-name='event_label'], [data-name^='offset'], [data-name^='repeat']) {
-    display: none;
   }
 }

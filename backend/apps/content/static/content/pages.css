@@ -45,7 +45,7 @@
     border-radius: 14px;
   }
 
-  & :is(button:not(.selector *), a.primary, a.secondary) {
+  & :is(button, a.primary, a.secondary) {
     display: inline-block;
     padding: 10px 18px;
     border: 1px solid currentcolor;

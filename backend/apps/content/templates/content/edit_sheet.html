@@ -1,16 +1,4 @@
 {% extends "content/edit.html" %}
-{% load static %}
-
-{% block extrastyle %}
-  {{ block.super }}
-  <link rel="stylesheet" href="{% static 'admin/css/widgets.css' %}">
-{% endblock %}
-
-{% block extrahead %}
-  {{ block.super }}
-  <script src="{% url 'admin:jsi18n' %}"></script>
-  {{ page_forms.form.media }}
-{% endblock %}
 
 {% block forms %}
   <div class="with-aside">
