@@ -8,10 +8,11 @@ from django.utils import timezone
 
 from apps.accounts.models import Installation, SessionToken, SignInCode, User
 from apps.accounts.services import delete_account
+from apps.assistant.models import Topic
 from apps.core.models import RateLimitCounter
 
 PHOTO_RETENTION = timedelta(hours=1)
-INSTALLATION_RETENTION = timedelta(days=396)  # 13 months
+INSTALLATION_RETENTION = TOPIC_RETENTION = timedelta(days=396)  # 13 months
 ACCOUNT_RETENTION = timedelta(days=1096)  # 3 years
 
 
@@ -25,6 +26,7 @@ def delete_expired_credentials() -> None:
 
 def delete_inactive_data() -> None:
     now = timezone.now()
+    Topic.objects.filter(updated_at__lte=now - TOPIC_RETENTION).delete()
     installations = Installation.objects.filter(last_used_at__lte=now - INSTALLATION_RETENTION)
     installations.exclude(purchase__expires_at__gt=now).delete()
     for user in User.objects.filter(last_used_at__lte=now - ACCOUNT_RETENTION, is_staff=False):

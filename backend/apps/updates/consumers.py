@@ -1,8 +1,10 @@
 import asyncio
+import logging
 from typing import Any
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from redis import RedisError
 from rest_framework.exceptions import ValidationError
 
 from apps.accounts.callers import compute_installation_digest
@@ -11,10 +13,13 @@ from apps.core.errors import InvalidTokenError
 from apps.updates.notifications import CONTENT_GROUP, get_group_name
 from apps.updates.serializers import CredentialsSerializer
 
+logger = logging.getLogger(__name__)
+
 CREDENTIALS_TIMEOUT_SECONDS = 5
 MAX_LIFETIME_SECONDS = 60 * 60
 MAX_MESSAGE_BYTES = 1024
 NORMAL_CLOSE_CODE = 1000
+TRY_AGAIN_CLOSE_CODE = 1013
 UNAUTHORIZED_CLOSE_CODE = 4401
 
 
@@ -52,6 +57,9 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
         # disconnect() is skipped when the channel layer fails, so the timer is cancelled here.
         try:
             await super().__call__(*args, **kwargs)
+        except RedisError as error:
+            logger.warning("Socket closed without Redis: %s", type(error).__name__)
+            await self.close(TRY_AGAIN_CLOSE_CODE)
         finally:
             self._cancel_close()
 

@@ -13,7 +13,7 @@ from django.db import transaction
 logger = logging.getLogger(__name__)
 
 CONTENT_GROUP = "content"
-SEND_TIMEOUT_SECONDS = 2
+SEND_TIMEOUT_SECONDS = 3
 
 
 def get_group_name(owner_id: UUID | str) -> str:
@@ -47,9 +47,10 @@ def _send_on_commit(group_name: str, message: dict[str, str]) -> None:
 
 
 async def _send_to_group(group_name: str, message: dict[str, str]) -> None:
+    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
     try:
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
-            await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group_name, message)
+            await channel_layer.group_send(group_name, message)
     except Exception as error:
         # The change is committed, and the apps refetch when they reconnect.
         logger.warning("Notification %s not sent: %s", message, type(error).__name__)

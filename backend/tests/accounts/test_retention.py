@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from django.conf import settings
@@ -9,6 +10,7 @@ from django.utils import timezone
 from apps.accounts.models import Installation, SessionToken, SignInCode, User
 from apps.accounts.tasks import delete_expired_records
 from apps.accounts.tokens import create_session_token
+from apps.assistant.models import Topic
 from apps.core.models import RateLimitCounter
 from config import celery_app
 from tests.accounts.factories import EditorFactory, InstallationFactory, UserFactory
@@ -49,6 +51,17 @@ def test_inactive_installation_with_an_active_purchase_is_kept(installation, clo
     delete_expired_records()
 
     assert Installation.objects.exists()
+
+
+def test_old_topic_of_an_active_installation_is_deleted(installation, clock):
+    Topic.objects.create(installation=installation, client_id=uuid4())
+    clock.shift(timedelta(days=396))
+    recent_topic = Topic.objects.create(installation=installation, client_id=uuid4())
+    installation.record_use()
+
+    delete_expired_records()
+
+    assert list(Topic.objects.all()) == [recent_topic]
 
 
 def test_inactive_staff_account_is_kept(clock):

@@ -1,4 +1,5 @@
 from contextlib import asynccontextmanager
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
@@ -6,6 +7,7 @@ from channels.db import database_sync_to_async
 from channels.layers import InMemoryChannelLayer
 from channels.testing import WebsocketCommunicator
 from django.db import connections, transaction
+from redis import RedisError
 
 from apps.accounts.tokens import create_session_token
 from apps.updates import consumers
@@ -147,13 +149,19 @@ async def test_socket_is_closed_at_its_maximum_lifetime(monkeypatch):
         assert await receive_close_code(socket) == 1000
 
 
-def test_sign_in_succeeds_when_the_channel_layer_is_down(api_client, monkeypatch, caplog):
-    async def refuse_connection(*arguments):
-        raise ConnectionRefusedError
+async def test_socket_asks_to_try_again_when_redis_is_down(monkeypatch):
+    monkeypatch.setattr(InMemoryChannelLayer, "group_add", AsyncMock(side_effect=RedisError))
 
-    monkeypatch.setattr(InMemoryChannelLayer, "group_send", refuse_connection)
+    async with open_socket() as socket:
+        await socket.send_json_to({"installationId": str(uuid4())})
+
+        assert await receive_close_code(socket) == 1013
+
+
+def test_sign_in_succeeds_when_the_channel_layer_is_down(api_client, monkeypatch, caplog):
+    monkeypatch.setattr(InMemoryChannelLayer, "group_send", AsyncMock(side_effect=RedisError))
 
     sign_in(api_client)
 
     assert api_client.get("/entitlement").status_code == 200
-    assert "not sent: ConnectionRefusedError" in caplog.text
+    assert "not sent: RedisError" in caplog.text
