@@ -64,7 +64,7 @@ const ReplyCard = ({ reply: { answer, candidateIds }, onChooseSheet }: Props) =>
   return (
     <Card>
       <AppText variant="bodyStrong">{t('reply.candidates')}</AppText>
-      <View>
+      <View role="group" aria-label={t('reply.candidates')}>
         {candidates.map(({ id, title, category }) => (
           <ListRow
             key={id}
