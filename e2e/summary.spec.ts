@@ -64,7 +64,7 @@ test('follow-up: the summary of a large household fits on one page', async ({ pa
   const body = summaryPage.locator('body');
   await expect(body).toContainText('CHÊNES <B> & C');
   await expect(body).toContainText('8 enfants à charge');
-  await expect(body).toContainText(/Allocations familiales[\d\s]+€ par mois/);
+  await expect(body).toContainText(/Aide au logement \(APL\)[\d\s]+€ par mois/);
   await expect(summaryPage.getByText('Relevé d’identité bancaire (RIB)')).toHaveCount(1);
   await expect(body).toContainText(/Faute de place, \d+ autres échéances/);
 });

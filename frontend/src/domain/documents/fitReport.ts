@@ -45,6 +45,8 @@ const estimateSectionHeight = (section: ReportSection): number => {
 export interface ShortenableSection extends ReportSection {
   /** Words the number of items left out. A section without it is always printed whole. */
   describeOmission?: (omittedCount: number) => string;
+  /** Its share of a full page, relative to the other lists. Defaults to 1. */
+  weight?: number;
 }
 
 const shortenSection = (section: ShortenableSection, itemCount: number): ReportSection => {
@@ -69,7 +71,8 @@ export const fitReport = (
 
   const createDraft = (source: ShortenableSection, itemCount: number) => {
     const section = shortenSection(source, itemCount);
-    return { source, section, itemCount, height: estimateSectionHeight(section) };
+    const height = estimateSectionHeight(section);
+    return { source, section, itemCount, height, weightedHeight: height / (source.weight ?? 1) };
   };
   // No page holds more items than this, which bounds the loop for a very long list.
   const maxItemCount = Math.ceil((2 * PAGE_HEIGHT) / LINE_HEIGHT);
@@ -80,7 +83,7 @@ export const fitReport = (
   while (drafts.reduce((total, { height }) => total + height, 0) > availableHeight) {
     const [tallest] = drafts
       .filter(({ source, itemCount }) => source.describeOmission && itemCount > 0)
-      .sort((first, second) => second.height - first.height);
+      .sort((first, second) => second.weightedHeight - first.weightedHeight);
     if (tallest === undefined) break;
     Object.assign(tallest, createDraft(tallest.source, tallest.itemCount - 1));
   }

@@ -67,6 +67,7 @@ export const buildSummaryReport = (
         items: claimableRows.map(row => describeBenefit(t, row)),
         note: describeTotal(t, results),
         describeOmission: count => t('benefits.omitted', { count }),
+        weight: 2.5,
       },
       {
         title: t('documents.title'),
@@ -74,6 +75,7 @@ export const buildSummaryReport = (
         items: documents.map(({ label, isChecked }) => ({ text: label, isChecked })),
         note: documents.length === 0 ? t('documents.empty') : undefined,
         describeOmission: count => t('documents.omitted', { count }),
+        weight: 1.5,
       },
       {
         title: t('deadlines.title'),
