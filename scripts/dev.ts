@@ -27,7 +27,7 @@ const API_COMMAND = {
   ...BACKEND_OPTIONS,
   name: 'api',
   // Every interface, so that a phone on the local network reaches it.
-  command: `${PYTHON} -m uvicorn config.asgi:application --host 0.0.0.0 --port ${API_PORT} --lifespan off --reload --reload-dir apps --log-level warning`,
+  command: `${PYTHON} -m uvicorn config.asgi:application --host 0.0.0.0 --port ${API_PORT} --reload --reload-dir apps --log-level warning`,
 };
 const WORKER_COMMAND = {
   ...BACKEND_OPTIONS,

@@ -45,5 +45,5 @@ def build_python_command(arguments: str) -> list[str]:
 
 def build_api_command(port: int) -> list[str]:
     return build_python_command(
-        f"-m uvicorn config.asgi:application --port {port} --lifespan off --log-level warning"
+        f"-m uvicorn config.asgi:application --port {port} --log-level warning"
     )

@@ -3,7 +3,7 @@
 from config.settings.base import *  # noqa: F403
 from config.settings.base import INSTALLED_APPS, MIDDLEWARE
 
-DEBUG = True
+# DEBUG stays off: the server listens on the local network, and logs tracebacks to the console.
 SECRET_KEY = "development-only"
 ALLOWED_HOSTS = ["*"]
 
