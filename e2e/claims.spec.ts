@@ -137,7 +137,7 @@ test('a tracked claim prepares a reminder with the amount brought up to date', a
 
   await writeSetting(page, 'time', '2027-01-25T10:00:00+01:00');
   await page.reload();
-  await pressButton(page, /Relancer sans réponse.*Aujourd’hui/);
+  await pressButton(page, /Envoyer une relance.*Aujourd’hui/);
   await pressButton(page, 'Préparer la relance');
 
   await expect(getField(page, 'Texte de la lettre')).toHaveValue(

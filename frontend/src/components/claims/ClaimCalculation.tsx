@@ -6,6 +6,7 @@ import { formatCents } from '../../domain/claims/cents';
 import { useClaimMessages } from '../../hooks/claims/useClaimMessages';
 import { spacing } from '../../styles/tokens';
 import AppText from '../common/AppText';
+import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';
 import ValueRow from '../common/ValueRow';
@@ -23,16 +24,14 @@ const ClaimCalculation = ({ assessment: { lines, amountCents } }: Props) => {
     <Section title={t('result.calculation')}>
       <RowGroup>
         {lines.map(({ label, detail, cents }, index) => (
-          <View key={index} style={styles.line}>
-            <ValueRow label={translate(label)} value={formatCents(cents)} />
-            {detail && (
-              <AppText variant="caption" color="textSecondary">
-                {translate(detail)}
-              </AppText>
-            )}
-          </View>
+          <ListRow
+            key={index}
+            title={translate(label)}
+            caption={detail && translate(detail)}
+            value={<AppText isTabular>{formatCents(cents)}</AppText>}
+          />
         ))}
-        <View style={styles.line}>
+        <View style={styles.total}>
           <ValueRow isTotal label={t('result.total')} value={formatCents(amountCents)} />
         </View>
       </RowGroup>
@@ -40,6 +39,6 @@ const ClaimCalculation = ({ assessment: { lines, amountCents } }: Props) => {
   );
 };
 
-const styles = StyleSheet.create({ line: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ total: { paddingVertical: spacing.sm } });
 
 export default ClaimCalculation;

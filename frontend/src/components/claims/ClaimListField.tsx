@@ -2,17 +2,20 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCents } from '../../domain/claims/cents';
 import {
   findInvalidField,
   type ListField,
   MAX_LIST_LENGTH,
   type RawInputs,
 } from '../../domain/claims/InputReader';
+import { parseCents } from '../../domain/claims/inputValues';
 import { spacing } from '../../styles/tokens';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import ConfirmSheet from '../common/ConfirmSheet';
 import IconButton from '../common/IconButton';
 import RowGroup from '../common/RowGroup';
 import SummaryRow from '../common/SummaryRow';
@@ -29,11 +32,12 @@ interface Props {
 
 /** A list of fees or contracts. One item is expanded at a time, with any that shows an error. */
 const ClaimListField = ({ field, error, areErrorsShown, onChange, renderItemFields }: Props) => {
-  const { t } = useTranslation('claims');
+  const { t } = useTranslation(['claims', 'common']);
   const { name, items } = field;
   const [expandedIndex, setExpandedIndex] = useState(() =>
     items.findIndex(item => findInvalidField(item.fields))
   );
+  const [removedIndex, setRemovedIndex] = useState<number | null>(null);
   const values = items.map(item => item.inputs);
 
   const changeItems = (newValues: RawInputs[], newExpandedIndex: number) => {
@@ -41,15 +45,30 @@ const ClaimListField = ({ field, error, areErrorsShown, onChange, renderItemFiel
     onChange(newValues);
   };
 
-  /** The item's first choice, then its first date and amount as typed. */
+  /** The item's first choice, date and amount. */
   const summarizeItem = ({ fields, inputs }: Item): string | null => {
     if (findInvalidField(fields)) return null;
-    const findFirst = (kind: string) => fields.find(itemField => itemField.kind === kind);
-    const [choice, date, amount] = ['choice', 'date', 'amount'].map(findFirst);
+    const [choice, date, amount] = ['choice', 'date', 'amount'].map(kind =>
+      fields.find(itemField => itemField.kind === kind)
+    );
     const option =
       choice?.kind === 'choice' && choice.options?.find(value => value === inputs[choice.name]);
-    const typedTexts = [date, amount].map(itemField => itemField && inputs[itemField.name]);
-    return [option && t(`options.${option}`), ...typedTexts].filter(Boolean).join(' · ');
+    const cents = parseCents(amount && inputs[amount.name]);
+    const count = fields.some(itemField => itemField.kind === 'count') && inputs.count;
+    const total = [count, cents.isValid && formatCents(cents.value)]
+      .filter(Boolean)
+      .join('\u00a0×\u00a0');
+    return [option && t(`options.${option}`), date && inputs[date.name], total]
+      .filter(Boolean)
+      .join(' · ');
+  };
+
+  const removeItem = (index: number) => {
+    setRemovedIndex(null);
+    changeItems(
+      values.filter((_, otherIndex) => otherIndex !== index),
+      -1
+    );
   };
 
   const renderItem = (item: Item, index: number) => {
@@ -71,11 +90,7 @@ const ClaimListField = ({ field, error, areErrorsShown, onChange, renderItemFiel
         values.map((value, otherIndex) => (otherIndex === index ? inputs : value)),
         index
       );
-    const removeItem = () =>
-      changeItems(
-        values.filter((_, otherIndex) => otherIndex !== index),
-        -1
-      );
+    const isEmpty = Object.keys(item.inputs).length === 0;
     // An optional list is nested in an item, which already is a card.
     const Container = field.isOptional ? View : Card;
 
@@ -90,7 +105,7 @@ const ClaimListField = ({ field, error, areErrorsShown, onChange, renderItemFiel
               icon="trash-2"
               color="danger"
               label={t(`lists.${name}.remove`, { number: index + 1 })}
-              onPress={removeItem}
+              onPress={() => (isEmpty ? removeItem(index) : setRemovedIndex(index))}
             />
           )}
         </View>
@@ -109,6 +124,15 @@ const ClaimListField = ({ field, error, areErrorsShown, onChange, renderItemFiel
           icon="plus"
           label={t(`lists.${name}.add`)}
           onPress={() => changeItems([...values, {}], values.length)}
+        />
+      )}
+      {removedIndex !== null && (
+        <ConfirmSheet
+          title={t('confirm.remove.title')}
+          message={t('confirm.remove.message')}
+          confirmLabel={t('common:actions.delete')}
+          onConfirm={() => removeItem(removedIndex)}
+          onClose={() => setRemovedIndex(null)}
         />
       )}
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { ProcedureSummary } from '../../domain/procedures/sortProcedures';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing } from '../../styles/tokens';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
@@ -18,6 +19,7 @@ interface Props {
 
 const ProcedureCard = ({ summary, onOpenMenu, onFinish, onDelete }: Props) => {
   const { t } = useTranslation(['tracker', 'common']);
+  const isCompact = useIsCompact();
   const { title, state } = summary.procedure;
 
   const renderActions = (_progress: unknown, _translation: unknown, row: SwipeableMethods) => {
@@ -51,16 +53,18 @@ const ProcedureCard = ({ summary, onOpenMenu, onFinish, onDelete }: Props) => {
       renderRightActions={renderActions}
       containerStyle={styles.swipeable}
     >
-      <Card style={styles.card}>
-        <View style={styles.row}>
+      <Card style={[styles.card, !isCompact && styles.wideCard]}>
+        <View style={!isCompact && styles.wideRow}>
           <ProcedureRow summary={summary} />
         </View>
-        <IconButton
-          icon="more-vertical"
-          color="link"
-          label={t('row.actions', { title })}
-          onPress={onOpenMenu}
-        />
+        <View style={isCompact && styles.compactMenu}>
+          <IconButton
+            icon={isCompact ? 'more-horizontal' : 'more-vertical'}
+            color="link"
+            label={t('row.actions', { title })}
+            onPress={onOpenMenu}
+          />
+        </View>
       </Card>
     </Swipeable>
   );
@@ -69,14 +73,10 @@ const ProcedureCard = ({ summary, onOpenMenu, onFinish, onDelete }: Props) => {
 const styles = StyleSheet.create({
   // The default clips the card's shadow.
   swipeable: { overflow: 'visible' },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 0,
-    paddingVertical: spacing.xs,
-    paddingRight: spacing.xs,
-  },
-  row: { flex: 1 },
+  card: { gap: 0, paddingVertical: spacing.xs, paddingRight: spacing.xs },
+  wideCard: { flexDirection: 'row', alignItems: 'center' },
+  wideRow: { flex: 1 },
+  compactMenu: { alignSelf: 'flex-end' },
 });
 
 export default ProcedureCard;

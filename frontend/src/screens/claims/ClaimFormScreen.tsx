@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import ClaimFields from '../../components/claims/ClaimFields';
 import ClaimFormActions from '../../components/claims/ClaimFormActions';
 import ClaimResult from '../../components/claims/ClaimResult';
-import SpecialCaseFields from '../../components/claims/SpecialCaseFields';
 import AdviceCard from '../../components/common/AdviceCard';
 import Button from '../../components/common/Button';
 import Screen from '../../components/common/Screen';
@@ -41,6 +40,11 @@ const ClaimFormScreen = ({ navigation, route }: ScreenProps<'ClaimForm'>) => {
     form.changeInputs(inputs);
   };
 
+  const handleDiscard = () => {
+    setShownPart(claim ? 'result' : null);
+    form.discardDraft();
+  };
+
   const handleSave = (result: ClaimAssessment) => {
     const savedId = form.saveClaim(result);
     navigation.setParams({ claimId: savedId });
@@ -62,8 +66,6 @@ const ClaimFormScreen = ({ navigation, route }: ScreenProps<'ClaimForm'>) => {
     );
   };
 
-  const fieldsProps = { inputs: form.inputs, onChange: handleChange, firstInvalidField };
-
   return (
     <Screen title={t(`types.${type}.title`)} footer={renderFooter()} scrollRef={scrollRef}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
@@ -73,27 +75,19 @@ const ClaimFormScreen = ({ navigation, route }: ScreenProps<'ClaimForm'>) => {
           text={t(`types.${type}.whereToLook`)}
         />
         <ClaimFields
-          {...fieldsProps}
+          fields={form.fields}
+          inputs={form.inputs}
+          onChange={handleChange}
+          firstInvalidField={firstInvalidField}
           targetRef={targetRef}
-          fields={form.fields.filter(field => !field.isSpecialCase)}
-        />
-        {/* Mounted again on each submit, so that a collapsed answer with an error is revealed. */}
-        <SpecialCaseFields
-          key={requestCount}
-          {...fieldsProps}
-          targetRef={targetRef}
-          fields={form.fields.filter(field => field.isSpecialCase)}
+          submitCount={requestCount}
         />
         {assessment && (
           <View ref={targetRef} collapsable={false}>
             <ClaimResult type={type} assessment={assessment} />
           </View>
         )}
-        <ClaimFormActions
-          claim={claim}
-          hasDraft={form.hasDraft}
-          onDiscardDraft={form.discardDraft}
-        />
+        <ClaimFormActions claim={claim} hasDraft={form.hasDraft} onDiscardDraft={handleDiscard} />
       </View>
     </Screen>
   );

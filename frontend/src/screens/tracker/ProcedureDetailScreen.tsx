@@ -14,6 +14,7 @@ import TextLink from '../../components/common/TextLink';
 import DeadlineSection from '../../components/tracker/DeadlineSection';
 import DeleteProcedureSheet from '../../components/tracker/DeleteProcedureSheet';
 import DocumentChecklist from '../../components/tracker/DocumentChecklist';
+import NextDeadlineCard from '../../components/tracker/NextDeadlineCard';
 import ProcedureStateSelector from '../../components/tracker/ProcedureStateSelector';
 import ProcedureSteps from '../../components/tracker/ProcedureSteps';
 import ProposedDeadlines from '../../components/tracker/ProposedDeadlines';
@@ -62,6 +63,9 @@ const ProcedureDetailScreen = ({ navigation, route }: ScreenProps<'ProcedureDeta
         procedure={procedure}
         hasUntickedDeadlines={deadlines.some(deadline => !deadline.done)}
       />
+      {procedure.steps.length > 0 && (
+        <NextDeadlineCard procedure={procedure} deadlines={deadlines} />
+      )}
       {benefit && (
         <ProposedDeadlines
           procedure={procedure}

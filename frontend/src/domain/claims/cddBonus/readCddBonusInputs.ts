@@ -32,17 +32,13 @@ export type EndReason = (typeof AGENCY_END_REASONS)[number];
 export const isGrantableByAgreement = (contractKind: ContractKind): boolean =>
   ['seasonal', 'customary', 'subsidised_or_training'].includes(contractKind);
 
-const readPay = (reader: InputReader) => {
-  const grossPayCents = reader.readPositiveCents('grossPay');
+/** The bonus is computed on gross pay without the end-of-contract leave indemnity. */
+const readBaseCents = (reader: InputReader, grossPayCents: number): number => {
   const leaveIndemnityCents = reader.readOptionalCents('leaveIndemnity');
   if (reader.isValid('grossPay') && leaveIndemnityCents >= grossPayCents) {
     reader.reject('leaveIndemnity', 'leave_exceeds_gross_pay');
   }
-  return {
-    baseCents: grossPayCents - leaveIndemnityCents,
-    lastPayDate: reader.readPastDate('lastPayDate'),
-    paidCents: reader.readOptionalCents('paidAmount'),
-  };
+  return grossPayCents - leaveIndemnityCents;
 };
 
 const readContract = (reader: InputReader, isAgencyWork: boolean) => {
@@ -56,9 +52,13 @@ const readContract = (reader: InputReader, isAgencyWork: boolean) => {
   const endReason: EndReason = isAgencyWork
     ? reader.readChoice('endReason', AGENCY_END_REASONS)
     : reader.readChoice('endReason', END_REASONS);
-  const pay = readPay(reader);
-  const receiptDate = pay.paidCents > 0 ? reader.readOptionalPastDate('receiptDate') : null;
+  const grossPayCents = reader.readPositiveCents('grossPay');
+  const lastPayDate = reader.readPastDate('lastPayDate');
+  const paidCents = reader.readOptionalCents('paidAmount');
+  const receiptDate = paidCents > 0 ? reader.readOptionalPastDate('receiptDate') : null;
 
+  // For these kinds of contract, the agreement decides whether anything is due at all.
+  if (!isGrantableByAgreement(contractKind)) reader.startSpecialCases();
   const agreementRate = reader.readOptionalRate('agreementRatePercent');
   const isTrainingOffered =
     agreementRate !== null &&
@@ -67,12 +67,15 @@ const readContract = (reader: InputReader, isAgencyWork: boolean) => {
     !isGrantableByAgreement(contractKind) &&
     reader.readBoolean('isTrainingOffered', false);
 
+  reader.startSpecialCases();
   return {
     isAgencyWork,
     contractKind,
     isExcludedByAgreement,
     endReason,
-    ...pay,
+    baseCents: readBaseCents(reader, grossPayCents),
+    lastPayDate,
+    paidCents,
     receiptDate,
     agreementRate,
     isTrainingOffered,
