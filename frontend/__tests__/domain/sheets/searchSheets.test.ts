@@ -21,6 +21,7 @@ it.each([
   ['the full name of an acronym', 'revenu de solidarite active', 'rsa'],
   ['a keyword', 'caution', 'deposit'],
   ['a plural', 'loyers', 'housing'],
+  ['a misspelled word beside a correct one', 'alocation logement', 'housing'],
   ['an unfinished word', 'logem', 'housing'],
   ['a sentence with an unknown word', 'comment récupérer mon dépôt de garantie', 'deposit'],
 ])('tolerates %s', (_description, query, expectedId) => {

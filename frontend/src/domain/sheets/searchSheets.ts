@@ -76,8 +76,12 @@ export const searchSheets = (index: SheetIndex, query: string): string[] => {
   const terms = [...new Set(listTerms(queryWords))].slice(0, MAX_TERM_COUNT);
   const results = index.entries.map(({ sheetId }) => ({ sheetId, matchCount: 0, score: 0 }));
 
-  for (const term of terms) {
-    const scores = scoreEntries(index, term, queryWords);
+  // A word that no sheet has, such as a misspelled one, is ignored.
+  const termScores = terms
+    .map(term => scoreEntries(index, term, queryWords))
+    .filter(scores => scores.some(Boolean));
+
+  for (const scores of termScores) {
     const rarity = Math.log(1 + scores.length / scores.filter(Boolean).length);
     results.forEach((result, entryIndex) => {
       const score = scores[entryIndex];
@@ -88,7 +92,8 @@ export const searchSheets = (index: SheetIndex, query: string): string[] => {
   }
 
   // A sentence has words that its sheet lacks, so a sheet needs only half of them.
-  const minMatchCount = terms.length <= 2 ? terms.length : Math.ceil(terms.length / 2);
+  const minMatchCount =
+    termScores.length <= 2 ? termScores.length : Math.ceil(termScores.length / 2);
   return results
     .filter(({ matchCount }) => matchCount > 0 && matchCount >= minMatchCount)
     .sort((first, second) => second.score - first.score)
