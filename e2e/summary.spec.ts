@@ -5,8 +5,8 @@ import { captureSharedFile } from './support/forms';
 import { CONTACT, createProfileStores, SINGLE_PARENT } from './support/profiles';
 import { openResults } from './support/questionnaire';
 
-/** How much larger WebKit prints a page than Chromium. */
-const WEBKIT_SCALE = 1.07;
+/** The allowance for a web view that prints larger than Chromium. */
+const PRINT_SCALE = 1.07;
 const RECORD = { createdAt: '2027-01-01T09:00:00Z', updatedAt: '2027-01-01T09:00:00Z' };
 
 const LARGE_HOUSEHOLD = {
@@ -58,7 +58,7 @@ test('follow-up: the summary of a large household fits on one page', async ({ pa
   const summaryPage = await context.newPage();
   await summaryPage.setContent(String(html));
   const path = test.info().outputPath('summary.pdf');
-  const pdf = await summaryPage.pdf({ format: 'A4', scale: WEBKIT_SCALE, path });
+  const pdf = await summaryPage.pdf({ format: 'A4', scale: PRINT_SCALE, path });
 
   expect((await PDFDocument.load(pdf)).getPageCount()).toBe(1);
   const body = summaryPage.locator('body');

@@ -1,7 +1,7 @@
 import type { Report, ReportItem, ReportSection } from './report';
 
-// Dimensions of the compact density, in points. WebKit prints about 7% larger than Chromium, so the
-// page is A4 reduced by that much, less its margins.
+// Dimensions of the compact density, in points. The page is A4 less its margins, reduced by 7% in
+// case the phone's web view prints larger than Chromium.
 const PAGE_HEIGHT = 720;
 const PAGE_WIDTH = 470;
 const LINE_HEIGHT = 11;
