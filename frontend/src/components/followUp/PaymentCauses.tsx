@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FieldName } from '../../domain/profile/registry';
+import { explainBenefit } from '../../domain/rules/explainBenefit';
+import { useToday } from '../../hooks/useToday';
+import { useRelease } from '../../stores/contentStore';
+import { useProfile } from '../../stores/profileStore';
+import AssumptionRow from '../benefits/AssumptionRow';
+import Card from '../common/Card';
+import IconLine from '../common/IconLine';
+import RowGroup from '../common/RowGroup';
+import Section from '../common/Section';
+
+interface Props {
+  code: string;
+  verdict: 'underpaid' | 'overpaid';
+  onAsk: (fields: FieldName[]) => void;
+}
+
+/** Why a payment may differ from the estimate of benefit `code`. */
+const PaymentCauses = ({ code, verdict, onAsk }: Props) => {
+  const { t } = useTranslation('followUp');
+  const profile = useProfile();
+  const release = useRelease();
+  const today = useToday();
+  const explanation = useMemo(
+    () => explainBenefit(profile, release, today, code),
+    [profile, release, today, code]
+  );
+  if (explanation === null) return null;
+
+  const { conditions, assumptions, outdatedParameters } = explanation;
+  const refusal = conditions.find(({ state }) => state === 'failed');
+  const causes = [
+    refusal && t('payment.causes.refusal', { reason: refusal.text }),
+    ...t(`payment.${verdict}.causes`).split('\n'),
+    verdict === 'underpaid' && code === 'housing_aid' && t('payment.causes.landlord'),
+    outdatedParameters.length > 0 && t('payment.causes.outdated'),
+  ].filter(cause => typeof cause === 'string');
+
+  return (
+    <>
+      <Section title={t('payment.causes.title')}>
+        <Card>
+          {causes.map(cause => (
+            <IconLine key={cause} icon="help-circle" text={cause} />
+          ))}
+        </Card>
+      </Section>
+      {assumptions.length > 0 && (
+        <Section title={t('payment.assumptions')} description={t('payment.assumptionsHint')}>
+          <RowGroup>
+            {assumptions.map(({ field, text }) => (
+              <AssumptionRow key={text} text={text} onPress={() => onAsk([field])} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+};
+
+export default PaymentCauses;
