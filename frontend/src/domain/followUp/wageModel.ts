@@ -81,7 +81,7 @@ const selectWageRule = (profile: Profile, ruleset: Ruleset, date: string) => {
   }
 
   const deductionRate =
-    getNumberParameter(ruleset.parameters, 'unemployment_work_deduction_rate', date) /
+    getNumberParameter(ruleset.parameters, 'unemployment_work_deduction_rate', date) *
     getNumberParameter(ruleset.parameters, 'net_to_gross_pay_ratio', date);
   return createRule('reduces_allowance', secondaryWage, wage => {
     const remainder = Math.round(allowance - deductionRate * (wage - secondaryWage));
