@@ -122,7 +122,8 @@ def _interpret_message(index: SheetIndex, message: Message) -> tuple[Query, Lett
     if message.sheet_id is not None and message.sheet_id not in index.sheets:
         raise UnknownSourceError
     if message.photo is None:
-        query, letter = Query(message.text, index.rank_question(message.text)), None
+        query = Query(message.text, index.rank_question(message.text), is_typed=True)
+        letter = None
     else:
         letter_text = read_uploaded_photo(message.photo)
         query, letter = analyze_letter(index, letter_text, message.text, timezone.localdate())

@@ -3,14 +3,17 @@
 import re
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
+from itertools import pairwise
 
 from apps.assistant.text import normalize_text
 
 # A line break before a capital or a bullet starts a sentence or a table row, unless the previous
 # line ends with a word that announces what follows.
 _SENTENCE_BOUNDARY = re.compile(
-    r"(?<=[.!?;])\s+(?=[A-ZÀ-Ý])|(?<!:)(?<! le)(?<! de)(?<! la)(?<! à)\n(?=[A-ZÀ-Ý•*]|- )"
+    r"(?<=[.!?;])(?<!\b[A-Z]\.)(?<!Objet.)\s+(?=[A-ZÀ-Ý])|"
+    r"(?<!:)(?<! le)(?<! de)(?<! la)(?<! à)\n(?=[A-ZÀ-Ý•*]|- )"
 )
+BODY_START = re.compile(r"^\W*(objet|(madame|mademoiselle|monsieur),|bonjour|cher(e|s)? )")
 
 Cues = Mapping[str, float]
 
@@ -22,7 +25,8 @@ class Mention:
     match: re.Match[str]
     before: str
     after: str
-    sentence: str
+    # Empty unless the match is the last of its sentence.
+    next_sentence: str
 
 
 def split_sentences(letter_text: str) -> list[str]:
@@ -32,13 +36,17 @@ def split_sentences(letter_text: str) -> list[str]:
 
 
 def find_mentions(pattern: re.Pattern[str], sentences: list[str]) -> Iterator[Mention]:
-    for sentence in sentences:
+    for sentence, next_sentence in pairwise([*sentences, ""]):
         matches = list(pattern.finditer(sentence))
         for index, match in enumerate(matches):
+            is_last = index + 1 == len(matches)
             start = matches[index - 1].end() if index > 0 else 0
-            end = matches[index + 1].start() if index + 1 < len(matches) else len(sentence)
+            end = len(sentence) if is_last else matches[index + 1].start()
             yield Mention(
-                match, sentence[start : match.start()], sentence[match.end() : end], sentence
+                match,
+                before=sentence[start : match.start()],
+                after=sentence[match.end() : end],
+                next_sentence=next_sentence if is_last else "",
             )
 
 

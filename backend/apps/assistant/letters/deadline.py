@@ -29,8 +29,12 @@ _CUES_BEFORE: Cues = {
     r"(sans|faute de|a defaut de|absence de) (\w+ ){1,4}(le|au)\W*$": 4,
     r"rendez-vous|convo[qc]|entretien|audience|recevra|presenter|attendons|attendu|invit": 3,
     r"passera|visite|se tiendra|se rendra|viendra|reunion|atelier|^date ?:\W*$": 2,
-    r"(pour le|jusqu'au)\W*$": 1,
+    r"\b(pour le|jusqu'au)\W*$": 1,
+    r"(merci de|veuillez|devez|devrez|devra|doit|doivent|prions|demandons|laisse|faudra)\b": 2,
+    r"(regler|payer|rembourser|envoyer|retourner|transmettre|repondre|fournir|quitter)\b": 1,
     r"(depuis|a compter|a partir|en date|courrier|lettre|relance|periode) (le|du)\W*$": -6,
+    r"(?<!vous )(?<!entretien )(?<!audience )\bdu\W*$|^\W*(au|et le)\W*$": -3,
+    r"(sera|seront) (\w+ )?(verse|preleve|debite|credite)|prochain (paiement|versement)": -3,
     r"\b(etai(en)?t|deviez|aviez|avions|devai(en)?t)\b|ne vous etes pas|absen(t|ce a)": -4,
     r"contester|recours|mediateur|tribunal administratif": -1,
 }

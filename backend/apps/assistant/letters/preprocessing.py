@@ -13,7 +13,7 @@ BACKGROUND_FLOOR_RATIO = 0.5
 STROKE_PERCENTILE = 99.9
 INK_RATIO = 0.4
 MIN_INK_DARKNESS = 0.08
-INK_MARGIN_PIXELS = 9
+INK_MARGIN_PIXELS = 14
 MIN_INK_PIXEL_COUNT = 500
 MAX_INK_SAMPLE_SIZE = 40_000
 SKEW_ANGLES_DEGREES = np.arange(-15, 15.01, 0.25)
@@ -32,7 +32,7 @@ def prepare_page(photo: Image.Image) -> Image.Image | None:
     # Tesseract reads any texture as words, so everything away from the ink becomes white.
     is_near_ink = ndimage.maximum_filter(ink, size=2 * INK_MARGIN_PIXELS + 1)
     strokes = Image.fromarray((255 * darkness * is_near_ink).astype(np.uint8))
-    strokes = strokes.filter(ImageFilter.UnsharpMask(radius=2, percent=120, threshold=0))
+    strokes = strokes.filter(ImageFilter.UnsharpMask(radius=2, percent=200, threshold=0))
     level = strokes.rotate(_find_line_angle(ink), Image.Resampling.BICUBIC, expand=True)
     return ImageOps.invert(ImageOps.expand(level.crop(level.getbbox()), MAX_STROKE_WIDTH_PIXELS))
 

@@ -8,6 +8,7 @@ MIN_SCAM_SCORE = 4
 UNOFFICIAL_LINK_WEIGHT = 1
 IMPERSONATION_WEIGHT = 2
 LOOKALIKE_DOMAIN_WEIGHT = 3
+OPENING_LENGTH = 200
 
 _OFFICIAL_DOMAIN = re.compile(
     r"(^|\.)(gouv|caf|cnaf|cnafmail|ameli|assurance-maladie|francetravail|pole-emploi|msa|"
@@ -19,10 +20,12 @@ _DOMAIN = re.compile(
     r"(?:fr|com|net|org|info|eu|co|io|ly|me|cc|app|xyz|top|site|online|live|click|link|help|"
     r"shop|biz|pro|ru|example|test|invalid)\b(?![@.-]\w)"
 )
+_RECIPIENT_ADDRESS = re.compile(r"\b(a|pour|destinataire|courriel|e-?mail) ?:[^@:]{0,60}@\S+")
 _AGENCY = (
-    r"\bcaf\b|ameli|vitale|assurance.?maladie|\bcpam\b|france.?travail|pole.?emploi|crous|"
+    r"\bcaf\b|ameli(?![eo])|vitale|assurance.?maladie|\bcpam\b|france.?travail|pole.?emploi|crous|"
     r"\bcpf\b|compte.?(personnel de )?formation|cheque.?energie|impots|gouv|antai|prime.?renov"
 )
+_BAIT = r"\baides?\b|allocation|\bprimes?\b|rembours|versement|mes-?droits|verif|securi|renouvel"
 _SECRET = (
     r"(numeros?|coordonnees|informations|donnees|photo) de (votre |la )?carte( bancaire| bleue)|"
     r"numero de (votre )?carte\b(?! vitale)|cryptogramme|mot de passe|vos identifiants|"
@@ -34,13 +37,17 @@ _SIGNS: Cues = {
     rf"{_REQUEST}[^.]{{0,80}}({_SECRET})": 3,
     rf"({_REQUEST}|met\w+ a jour)[^.]{{0,40}}((donnees|informations) bancaires|votre carte b)": 2,
     r"transcash|neosurf|\bpcs\b|western union|carte cadeau|bitcoin|mandat cash": 4,
-    r"bit\.ly|tinyurl|cutt\.ly|\bt\.co/|\b08 ?9\d( ?\d\d){3}": 2,
+    r"bit\.ly|tinyurl|cutt\.ly|\bt\.co/|wa\.me|is\.gd|rb\.gy": 2,
+    r"\b08 ?9\d( ?\d){6}": 3,
+    # An agency does not send text messages from a mobile number.
+    r"^.{0,30}(\+33 ?|\b0)[67]( ?\d\d){4}": 1,
+    r"(avec|munissez-vous de|munie? de) votre carte (bancaire|bleue)": 1,
     r"cliqu|(ce|le) lien|lien (ci-dessous|suivant|securise)|\bici ?:": 1,
-    r"(sous|dans les|plus que) (24|48|72) ?h|ce soir|"
+    r"(sous|dans les|plus que) (24|48|72) ?h|ce soir|avant minuit|"
     r"immediatement|urgent|\bvite\b|dernier (avis|rappel)": 1,
     r"expir|(compte|carte|acces|droits)[^.]{0,25}(bloque|desactive|restreint|perdus)": 1,
     r"(rembours|versement|prime|colis|virement)[^.]{0,45}(en attente|vous attend|disponible)": 1,
-    r"(eligible|admissible) a|felicitations|ete selectionne|avez gagne|reclamez|"
+    r"(eligible|admissible) a|felicitations|ete selectionne|avez gagne|reclamez|pas reclame|"
     r"nouvelle carte vitale": 1,
     r"frais (de (dossier|livraison|port|deblocage|reexpedition)|d.(envoi|expedition))": 1,
     r"debloquer|compte securise|cher\(e\)|cher (client|allocataire|assure|usager|beneficiaire)": 1,
@@ -55,9 +62,11 @@ def detect_scam(sentences: list[str]) -> bool:
 
 
 def _score_links(text: str) -> int:
-    domains = [domain for domain in _DOMAIN.findall(text) if not _OFFICIAL_DOMAIN.search(domain)]
+    found_domains = _DOMAIN.findall(_RECIPIENT_ADDRESS.sub("", text))
+    domains = [domain for domain in found_domains if not _OFFICIAL_DOMAIN.search(domain)]
     if not domains:
         return 0
-    if any(re.search(_AGENCY, domain) for domain in domains):
+    if any(re.search(f"{_AGENCY}|{_BAIT}", domain) for domain in domains):
         return UNOFFICIAL_LINK_WEIGHT + LOOKALIKE_DOMAIN_WEIGHT
-    return UNOFFICIAL_LINK_WEIGHT + IMPERSONATION_WEIGHT * bool(re.search(_AGENCY, text))
+    claims_to_be_agency = re.search(_AGENCY, text[:OPENING_LENGTH]) is not None
+    return UNOFFICIAL_LINK_WEIGHT + IMPERSONATION_WEIGHT * claims_to_be_agency

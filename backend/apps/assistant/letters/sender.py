@@ -1,6 +1,8 @@
 import re
 from enum import StrEnum
 
+from apps.assistant.letters.cues import BODY_START
+
 LETTERHEAD_MAX_SENTENCES = 8
 MIN_SENDER_SCORE = 2
 
@@ -23,7 +25,8 @@ _NAMES = {
         r"immobili(er|ere)\b|\bimmo\b|gestion locative|\bsci\b|\bhlm\b|\bhabitat\b|\boph\b|"
         r"bailleu(r|se)|proprietaire|administrateur de biens"
     ),
-    Sender.BANK: r"banque(?! de france)|\bbank\b|^\W*credit \w+|caisse d.epargne|societe generale|"
+    Sender.BANK: r"banque(?! de france)|agence bancaire|"
+    r"\bbank\b|^\W*credit \w+|caisse d.epargne|societe generale|"
     r"\b(bnp|lcl|cic)\b",
 }
 
@@ -36,6 +39,12 @@ _VOCABULARY = {
     Sender.LANDLORD: (
         *(r"\bbail\b", r"locataire|\blouez\b", r"\bloyers?\b", r"depot de garantie"),
         *(r"etat des lieux", r"\bcharges\b", r"appartement|studio", r"donne conge"),
+        *(
+            r"caution",
+            r"les cles",
+            r"\blocati(on|f|ve)",
+            r"\b(je|j.ai)\b[^.]{0,60}(loyer|logement)",
+        ),
     ),
     Sender.BANK: (
         *(r"commissions? d.intervention", r"decouvert", r"debiteur", r"chequier|cheque sans"),
@@ -49,7 +58,6 @@ _OTHER_SENDERS = re.compile(
     r"assurance retraite|banque de france|tribunal|prefecture|mairie|\bccas\b|urssaf|"
     r"finances publiques|ressources humaines|action logement"
 )
-_LETTERHEAD_END = re.compile(r"^\W*(objet|madame,|monsieur,|bonjour|cher(e|s)? )")
 _MAX_LETTERHEAD_LINE_LENGTH = 80
 
 
@@ -77,7 +85,7 @@ def _get_letterhead(sentences: list[str]) -> list[str]:
     """Return the opening lines. Of a long line, such as an SMS, only the part before a colon."""
     letterhead = []
     for sentence in sentences[:LETTERHEAD_MAX_SENTENCES]:
-        if _LETTERHEAD_END.search(sentence):
+        if BODY_START.search(sentence):
             break
         line = sentence if len(sentence) <= _MAX_LETTERHEAD_LINE_LENGTH else sentence.split(":")[0]
         if len(line) <= _MAX_LETTERHEAD_LINE_LENGTH:

@@ -1,7 +1,12 @@
 from dataclasses import dataclass
 
 from apps.assistant.retrieval.classifier import SheetClassifier
-from apps.assistant.retrieval.passages import select_passage, split_passages
+from apps.assistant.retrieval.passages import (
+    PassageMatch,
+    count_subject_stems,
+    match_passage,
+    split_passages,
+)
 from apps.assistant.retrieval.ranking import Ranking
 from apps.content.snapshots import JsonObject
 
@@ -12,6 +17,8 @@ class Query:
 
     text: str
     ranking: Ranking
+    # False for a letter or a chosen sheet, whose meaning does not depend on earlier messages.
+    is_typed: bool = False
 
 
 @dataclass(frozen=True)
@@ -27,10 +34,8 @@ class SheetIndex:
     def get_summary(self, sheet_id: str) -> str:
         return split_passages(self.sheets[sheet_id]["body"])[0].markdown
 
-    def find_passage(self, sheet_id: str, question: str) -> str | None:
-        """Return None when no passage matches, or when the sheet is no longer published."""
-        if sheet_id not in self.sheets:
-            return None
-        passages = split_passages(self.sheets[sheet_id]["body"])
-        passage = select_passage(passages, question, self.classifier.tokenizer)
-        return passage.markdown if passage else None
+    def extract_subject_stems(self, text: str) -> set[str]:
+        return set(count_subject_stems(text, self.classifier.tokenizer))
+
+    def match_passage(self, sheet_id: str, question: str) -> PassageMatch:
+        return match_passage(self.sheets[sheet_id]["body"], question, self.classifier.tokenizer)

@@ -1,32 +1,51 @@
 """Selects the section of a sheet that addresses a question."""
 
+import math
 import re
+from collections import Counter
 from dataclasses import dataclass
 
 from apps.assistant.retrieval.tokenizer import Tokenizer, split_words, stem_word
 
-HEADING_WEIGHT = 2
+HEADING_WEIGHT = 1.5
 INTENT_WEIGHT = 2
-MIN_PASSAGE_SCORE = 0.5
+SUMMARY_WEIGHT = 0.5
 
 # What a question or a heading asks for, whatever its subject. Patterns match normalised words.
 _INTENTS = {
     "amount": r"\b(combien|cb|cmb|montants?|tarifs?|prix|coute?|calcul\w*)\b(?! de temps)",
-    "time": r"\b(quand|qd|kan|delais?|dates?|calendrier)\b",
-    "duration": r"\b(combien de (temps|mois|jours)|duree?|dure|jusqu a quand|renouvel\w*)\b",
-    "eligibility": r"\b(qui (a|peut|y)|conditions?|eligible|"
-    r"(ai|a|avoir|aurai) (je |on |t on )?droit)\b",
-    "procedure": r"\b(comment (\w+ ){0,2}(demand|obten|fai|fair)\w*|demarches?|demande[r]?|"
-    r"formulaire|ou (s adresser|aller|deposer|envoyer))\b",
-    "documents": r"\b(documents?|papiers?|pieces|justificatifs?)\b",
+    "time": r"\b(quand|qd|kan|delais?|dates?|calendrier|combien de temps)\b",
+    "duration": r"\b(combien de (temps|mois|jours)|duree?|jusqu a quand|renouvel\w*)\b",
+    "eligibility": r"\b(qui (a|peut|y)|conditions?|eligible|(ai|a|avoir|aurai) (je )?droit)\b",
+    "procedure": r"\b(comment (\w+ ){0,2}(demand|obten|avoir|fai|recup|reclam)\w*|demarches?|"
+    r"demander|la demande|formulaire|documents?|papiers|justificatifs?|"
+    r"ou (s adresser|aller|deposer|envoyer))\b",
+    "problem": r"\b((que|quoi) faire|fais quoi|comment (recuperer|reclamer|contester))\b",
     "refusal": r"\b(refus\w*|rejet\w*|contest\w*|recours|desaccord|pas d accord|litige)\b",
 }
+# Words that phrase a question without naming a subject.
+_GENERIC_WORDS = frozenset(
+    """
+    accord alors apres avoir besoin cas combien comment compris comprends dire dit dois doit donc
+    droit encore exactement expliquer expliquez faire fais faut marche meme moins normal ok pareil
+    pas passe peut peux plus possible pourquoi pouvez quand savoir temps tout veux voudrais vrai
+    """.split()  # noqa: SIM905
+)
 
 
 @dataclass(frozen=True)
 class Passage:
     heading: str
     markdown: str
+
+
+@dataclass(frozen=True)
+class PassageMatch:
+    # None when nothing in the question points to a passage.
+    markdown: str | None
+    is_heading_match: bool
+    # The share of the question's subject words that the sheet contains.
+    matched_share: float
 
 
 def split_passages(body: str) -> list[Passage]:
@@ -39,27 +58,44 @@ def split_passages(body: str) -> list[Passage]:
     ]
 
 
-def select_passage(passages: list[Passage], question: str, tokenizer: Tokenizer) -> Passage | None:
-    """Return None when nothing in `question` tells the passages apart."""
+def count_subject_stems(text: str, tokenizer: Tokenizer) -> Counter[str]:
+    terms = tokenizer.extract_terms(text)
+    return Counter(stem_word(term) for term in terms if term not in _GENERIC_WORDS)
 
-    def extract_stems(text: str) -> set[str]:
-        return {stem_word(term) for term in tokenizer.extract_terms(text)}
 
-    question_stems = extract_stems(question)
-    question_intents = _detect_intents(question)
-    matches = [question_stems & extract_stems(passage.markdown) for passage in passages]
+def match_passage(body: str, question: str, tokenizer: Tokenizer) -> PassageMatch:
+    passages = split_passages(body)
+    stems = set(count_subject_stems(question, tokenizer))
+    intents = _detect_intents(question)
+    texts = [count_subject_stems(passage.markdown, tokenizer) for passage in passages]
+    headings = [count_subject_stems(passage.heading, tokenizer) for passage in passages]
 
-    def score_passage(passage_index: int) -> float:
-        heading = passages[passage_index].heading
-        heading_stems = extract_stems(heading)
-        # A word of many passages is the sheet's subject, not what the question asks about it.
-        return INTENT_WEIGHT * len(question_intents & _detect_intents(heading)) + sum(
-            (HEADING_WEIGHT if stem in heading_stems else 1) / sum(stem in m for m in matches)
-            for stem in matches[passage_index]
+    heading_scores = [
+        HEADING_WEIGHT * score + INTENT_WEIGHT * len(intents & _detect_intents(passage.heading))
+        for passage, score in zip(passages, _score_overlap(stems, headings), strict=True)
+    ]
+    scores = [
+        (heading_score + text_score) * (1 if passage.heading else SUMMARY_WEIGHT)
+        for passage, heading_score, text_score in zip(
+            passages, heading_scores, _score_overlap(stems, texts), strict=True
         )
+    ]
+    best_index = scores.index(max(scores))
+    matched_stems = {stem for stem in stems if any(stem in text for text in texts)}
+    return PassageMatch(
+        markdown=passages[best_index].markdown if scores[best_index] > 0 else None,
+        is_heading_match=heading_scores[best_index] > 0,
+        matched_share=len(matched_stems) / len(stems) if stems else 1,
+    )
 
-    best_index = max(range(len(passages)), key=score_passage)
-    return passages[best_index] if score_passage(best_index) >= MIN_PASSAGE_SCORE else None
+
+def _score_overlap(stems: set[str], texts: list[Counter[str]]) -> list[float]:
+    """A stem of many `texts` counts for little: it is the sheet's subject, not the question's."""
+    text_counts = Counter(stem for text in texts for stem in text)
+    return [
+        sum((1 + math.log(text[stem])) / text_counts[stem] ** 1.5 for stem in stems & text.keys())
+        for text in texts
+    ]
 
 
 def _detect_intents(text: str) -> set[str]:

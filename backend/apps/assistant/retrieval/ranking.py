@@ -37,6 +37,17 @@ class Ranking:
             return Outcome.CANDIDATES
         return Outcome.ANSWER
 
+    def blend_with(self, other: "Ranking") -> "Ranking":
+        """Average two rankings of the same sheets, each weighted by its coverage."""
+        weight = self.coverage / (self.coverage + other.coverage)
+        return Ranking(
+            {
+                sheet_id: weight * probability + (1 - weight) * other.probabilities[sheet_id]
+                for sheet_id, probability in self.probabilities.items()
+            },
+            coverage=(self.coverage + other.coverage) / 2,
+        )
+
     def restrict_to(self, sheet_ids: Container[str]) -> "Ranking":
         kept = {key: value for key, value in self.probabilities.items() if key in sheet_ids}
         return replace(self, probabilities=kept)
