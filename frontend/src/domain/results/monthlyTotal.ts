@@ -1,10 +1,12 @@
+import type { BenefitResult } from '../rules/evaluateBenefits';
 import type { ResultRow } from './resultRow';
 
 /** Explains why the total is lower than the sum of its rows. */
 export interface TotalAdjustment {
   /** The benefit that is not counted in full. */
   benefitCode: string;
-  causeCode: string;
+  /** Null when the cause is all the new claims together. */
+  causeCode: string | null;
   amount: number;
   message: string;
 }
@@ -22,11 +24,32 @@ const areExclusive = (first: ResultRow, second: ResultRow): boolean =>
   );
 
 /** Rows show whole euros, so the total adds the same rounded figures. */
-const getWholeAmount = (row: ResultRow): number => Math.round(row.amount ?? 0);
+const getWholeAmount = (row: BenefitResult): number => Math.round(row.amount ?? 0);
+
+/** Lists what received benefits lose between `currentResults` and `receivedRows`, where all is claimed. */
+export const listReceivedLosses = (
+  receivedRows: ResultRow[],
+  currentResults: BenefitResult[]
+): TotalAdjustment[] =>
+  receivedRows.flatMap(row => {
+    const { code, status, benefit } = row;
+    const currentResult = currentResults.find(result => result.code === code);
+    const isComputed = benefit.period === 'monthly' && benefit.estimate === 'formula';
+    const isDecided = status === 'eligible' || status === 'not_eligible';
+    if (!currentResult || !isComputed || !isDecided) return [];
+
+    const amount = getWholeAmount(currentResult) - getWholeAmount(row);
+    const effect = status === 'eligible' ? 'feraient baisser' : 'remplaceraient';
+    const message = `Les nouvelles aides ${effect} «\u00a0${benefit.title}\u00a0». Le total compte seulement le gain.`;
+    return amount > 0 ? [{ benefitCode: code, causeCode: null, amount, message }] : [];
+  });
 
 /** `rows` are the monthly computed benefits, received ones included, by descending amount. */
-export const computeMonthlyTotal = (rows: ResultRow[]): MonthlyTotal => {
-  const adjustments: TotalAdjustment[] = [];
+export const computeMonthlyTotal = (
+  rows: ResultRow[],
+  receivedLosses: TotalAdjustment[]
+): MonthlyTotal => {
+  const adjustments = [...receivedLosses];
   const countedAmounts = new Map<ResultRow, number>();
   const addAdjustment = (row: ResultRow, cause: ResultRow, amount: number, message: string) =>
     adjustments.push({ benefitCode: row.code, causeCode: cause.code, amount, message });

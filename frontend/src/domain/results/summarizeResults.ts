@@ -3,8 +3,8 @@ import { isTrue } from '../profile/conditions';
 import type { Profile } from '../profile/registry';
 import { createAnswerResolver } from '../profile/resolveAnswers';
 import type { Ruleset } from '../rules/definitions';
-import { evaluateBenefits } from '../rules/evaluateBenefits';
-import { computeMonthlyTotal, type TotalAdjustment } from './monthlyTotal';
+import { evaluateBenefits, evaluateReceivedBenefits } from '../rules/evaluateBenefits';
+import { computeMonthlyTotal, listReceivedLosses, type TotalAdjustment } from './monthlyTotal';
 import type { ResultRow } from './resultRow';
 
 export type ResultGroup =
@@ -93,7 +93,11 @@ export const summarizeResults = (
   };
   for (const row of rows) groups[getResultGroup(row)].push(row);
 
-  const { amount, adjustments } = computeMonthlyTotal(rows.filter(isAddable));
+  const currentResults = evaluateReceivedBenefits(profile, ruleset, date, receivedCodes);
+  const { amount, adjustments } = computeMonthlyTotal(
+    rows.filter(isAddable),
+    listReceivedLosses(groups.received, currentResults)
+  );
   return {
     rows,
     groups,

@@ -24,11 +24,12 @@ export type Definition =
 export const isSupported = (benefit: Pick<Benefit, 'minEngineVersion'>): boolean =>
   benefit.minEngineVersion <= ENGINE_VERSION;
 
-/** Defines `<code>_eligible` and `<code>_amount`, which other benefits read. */
+/** Defines `<code>_is_claimed`, `<code>_eligible` and `<code>_amount`, which other benefits read. */
 const createResultRules = (code: string, benefit: Benefit): Record<string, Rule> => {
   const guardFormula = (formula: Formula): Formula =>
     isSupported(benefit) ? formula : { unavailable: UPDATE_REQUIRED_REASON };
   return {
+    [`${code}_is_claimed`]: { type: 'bool', label: `Demandée (${benefit.title})`, formula: 'true' },
     [`${code}_eligible`]: {
       type: 'bool',
       label: `Droit ouvert (${benefit.title})`,

@@ -113,6 +113,23 @@ export const evaluateBenefit = (
   }
 };
 
+/** Evaluates the benefits of `receivedCodes` for a household that claims no other. */
+export const evaluateReceivedBenefits = (
+  profile: Profile,
+  ruleset: Ruleset,
+  date: string,
+  receivedCodes: string[]
+): BenefitResult[] => {
+  const evaluator = new Evaluator(profile, ruleset, date);
+  for (const code of Object.keys(ruleset.benefits)) {
+    if (receivedCodes.includes(code)) continue;
+    evaluator.values.set(`${code}_is_claimed`, false).set(`${code}_eligible`, false);
+  }
+  return Object.entries(ruleset.benefits)
+    .filter(([code]) => receivedCodes.includes(code))
+    .map(([code, benefit]) => evaluateBenefit(evaluator, code, benefit));
+};
+
 /** Evaluates every benefit of `ruleset` on the ISO `date` (Europe/Paris). */
 export const evaluateBenefits = (
   profile: Profile,

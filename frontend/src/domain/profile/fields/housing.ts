@@ -96,7 +96,7 @@ export const HOUSING_FIELDS = defineFields({
     appliesWhen: [IS_RENTING],
     question: 'Votre propriétaire est-il un parent, un grand-parent ou un enfant ?',
     label: 'Propriétaire de la famille',
-    hint: 'Ceux de votre conjoint comptent aussi. Un frère, une sœur ou un oncle ne compte pas.',
+    hint: 'Les petits-enfants, les arrière-grands-parents et ceux de votre conjoint comptent aussi. Un frère, une sœur ou un oncle ne compte pas.',
     why: 'L’aide au logement n’est pas versée dans ce cas.',
   },
   holdsElectricityContract: {

@@ -151,7 +151,7 @@ export const SITUATION_FIELDS = defineFields({
     inactiveAssumption: 'Vous n’avez ni épargne notable ni autre bien que votre logement.',
     question: 'À combien s’élève l’épargne de votre foyer ?',
     label: 'Épargne et biens',
-    hint: 'Livrets, assurance vie et biens non loués. Sans votre résidence principale.',
+    hint: 'Livrets, assurance vie et biens non loués. Sans votre résidence principale ni vos comptes courants.',
     why: 'Une petite part de l’épargne compte comme un revenu pour certaines aides.',
   },
   isUnfitForWork: {
