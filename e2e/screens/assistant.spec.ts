@@ -72,7 +72,7 @@ test('assistant dictation', async ({ page }) => {
 
 test('assistant photo', async ({ page }) => {
   await openAssistant(page, { settings: { time: '2027-01-10T10:00:00+01:00' } });
-  await pressButton(page, 'Photo d’un courrier');
+  await pressButton(page, /^Photo/);
   await choosePhoto(page, { name: 'letter.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('x') });
   await inspectAfterText(page, 'n’a pas pu être ouverte', 'photo-source-error');
   await choosePhoto(page, LETTER_PATH);
@@ -93,7 +93,7 @@ test('assistant photo', async ({ page }) => {
     sourceIds: ['scam_messages'],
     letter: SCAM,
   });
-  await pressButton(page, 'Photo d’un courrier');
+  await pressButton(page, /^Photo/);
   await choosePhoto(page, LETTER_PATH);
   await confirmPhoto(page);
   await inspectAfterText(page, 'ressemble à une arnaque', 'photo-scam');

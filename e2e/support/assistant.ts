@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
+import { API_URL } from './addresses';
 import { openApp, openTab, pressButton } from './app';
 
 export const LETTER_PATH = path.resolve(__dirname, '../fixtures/caf_overpayment.jpg');
@@ -7,8 +9,17 @@ export const DEPOSIT_QUESTION = 'Comment récupérer mon dépôt de garantie ?';
 export const VAGUE_QUESTION = 'aide pour mon enfant';
 export const UNRELATED_QUESTION = 'Quelle est la recette de la tarte aux pommes ?';
 
+/** A server that has just started may still be training its classifier. */
+const waitForClassifier = page =>
+  page.request.post(`${API_URL}/assistant/topics`, {
+    headers: { 'X-Installation-Id': randomUUID() },
+    data: { id: randomUUID(), text: UNRELATED_QUESTION },
+    timeout: 60_000,
+  });
+
 /** The server counts topics by its own month, so the app runs on the real clock. */
 export const openAssistant = async (page, { stores = {}, settings = {} } = {}) => {
+  await waitForClassifier(page);
   await openApp(page, { stores, settings: { time: null, ...settings } });
   await openTab(page, 'Assistant');
 };

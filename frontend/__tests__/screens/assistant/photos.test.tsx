@@ -7,7 +7,7 @@ import { FAKE_PHOTO } from '../../support/fakeCamera';
 import { enterText, pressButton, renderAssistant } from './renderAssistant';
 
 const takePhoto = async () => {
-  await pressButton('Photo d’un courrier');
+  await pressButton(/^Photo/);
   await pressButton('Prendre une photo');
 };
 
@@ -68,6 +68,19 @@ it('tracks the deadline as the user corrected it', async () => {
   await pressButton('Confirmer et suivre l’échéance');
 
   expect(useProcedureStore.getState().deadlines).toMatchObject([{ dueDate: '2027-02-15' }]);
+});
+
+it.each([
+  ['caf', 1],
+  ['landlord', 0],
+])('offers the agency reply for a letter from %s %i time', async (sender, expectedCount) => {
+  await renderAssistant({ ...ANSWER, letter: { ...LETTER, sender } });
+
+  await sendPhoto();
+
+  expect(screen.queryAllByRole('button', { name: 'Répondre à un organisme' })).toHaveLength(
+    expectedCount
+  );
 });
 
 it('warns of a scam and presents none of its demands', async () => {

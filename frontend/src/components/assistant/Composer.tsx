@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { countCharacters, MAX_QUESTION_LENGTH } from '../../domain/assistant/topic';
 import { formatNumber } from '../../domain/text/formatNumber';
 import type { Conversation } from '../../hooks/assistant/useConversation';
 import { useDictation } from '../../hooks/assistant/useDictation';
 import { usePhotoCapture } from '../../hooks/assistant/usePhotoCapture';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { updateDraft, useDraftText } from '../../stores/draftStore';
 import { spacing } from '../../styles/tokens';
 import Button from '../common/Button';
@@ -22,6 +23,9 @@ interface Props {
   placeholder: string;
 }
 
+/** With large text, a notice scrolls instead of pushing the input bar off the screen. */
+const MAX_NOTICE_HEIGHT_RATIO = 0.25;
+
 /** The input bar: a question is typed, dictated or photographed. */
 const Composer = ({ conversation, placeholder }: Props) => {
   const { t } = useTranslation('assistant');
@@ -29,6 +33,8 @@ const Composer = ({ conversation, placeholder }: Props) => {
   const text = useDraftText(topicId);
   const dictation = useDictation(topicId);
   const capture = usePhotoCapture();
+  const isCompact = useIsCompact();
+  const maxNoticeHeight = useWindowDimensions().height * MAX_NOTICE_HEIGHT_RATIO;
   const isListening = dictation.status === 'listening';
 
   const clearNotices = () => {
@@ -63,8 +69,10 @@ const Composer = ({ conversation, placeholder }: Props) => {
 
   return (
     <View style={styles.composer}>
-      {capture.state.step === 'closed' && <SendStatus conversation={conversation} />}
-      <DictationNotice dictation={dictation} />
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: maxNoticeHeight }}>
+        {capture.state.step === 'closed' && <SendStatus conversation={conversation} />}
+        <DictationNotice dictation={dictation} />
+      </ScrollView>
       <Field isLabelHidden label={t('composer.label')} error={error}>
         <View style={styles.inputRow}>
           <View style={styles.inputBox}>
@@ -95,7 +103,11 @@ const Composer = ({ conversation, placeholder }: Props) => {
       )}
       {!isListening && !isSending && (
         <View style={styles.tools}>
-          <TextLink icon="camera" label={t('composer.photo')} onPress={handlePhoto} />
+          <TextLink
+            icon="camera"
+            label={t(isCompact ? 'composer.shortPhoto' : 'composer.photo')}
+            onPress={handlePhoto}
+          />
           <TextLink icon="mic" label={t('composer.dictate')} onPress={handleDictate} />
         </View>
       )}

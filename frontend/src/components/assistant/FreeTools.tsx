@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import AgencyReplyRow from '../agency/AgencyReplyRow';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 
@@ -17,6 +18,7 @@ const FreeTools = () => {
         caption={t('list.subtitle')}
         onPress={() => navigation.navigate('SheetList')}
       />
+      <AgencyReplyRow />
     </RowGroup>
   );
 };

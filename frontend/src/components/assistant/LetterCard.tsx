@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { LetterDetails } from '../../domain/assistant/letterDetails';
+import { isAgency, type LetterDetails } from '../../domain/assistant/letterDetails';
 import type { Exchange } from '../../domain/assistant/topic';
 import { formatDate } from '../../domain/text/formatDate';
 import { formatExactEuros } from '../../domain/text/formatNumber';
@@ -26,7 +26,7 @@ interface Props {
 
 /** What was read on a letter, to confirm or correct, and to put in the tracker. */
 const LetterCard = ({ exchange, letter }: Props) => {
-  const { t } = useTranslation('assistant');
+  const { t } = useTranslation(['assistant', 'agency']);
   const services = useServices();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -36,6 +36,7 @@ const LetterCard = ({ exchange, letter }: Props) => {
     procedures.find(({ id }) => id === exchange.procedureId)
   );
   const { sender, amount, deadline } = letter;
+  const sheetId = exchange.answer?.sourceIds[0];
 
   const trackDeadline = (dueDate: string) => {
     const name = t(`letter.procedureTitles.${sender ?? 'other'}`);
@@ -90,6 +91,14 @@ const LetterCard = ({ exchange, letter }: Props) => {
           icon="bell"
           label={t('letter.track')}
           onPress={() => trackDeadline(deadline)}
+        />
+      )}
+      {isAgency(sender) && (
+        <Button
+          variant="secondary"
+          icon="edit-3"
+          label={t('agency:entry.title')}
+          onPress={() => navigation.navigate('AgencyReply', { sender, amount, deadline, sheetId })}
         />
       )}
       {!procedure && (

@@ -24,7 +24,7 @@ const RULES: RenderRules = {
   textgroup: (node, children) => <AppText key={node.key}>{children}</AppText>,
   list_item: (node, children, [list]) => (
     <View key={node.key} style={styles.listItem}>
-      <AppText variant="bodyStrong" color="link">
+      <AppText isTabular variant="bodyStrong" color="link">
         {list?.type === 'ordered_list' ? `${node.index + 1}.` : '•'}
       </AppText>
       <View style={styles.listItemContent}>{children}</View>
@@ -45,7 +45,7 @@ const MarkdownText = ({ markdown, isExcerpt = false }: Props) => {
       markdownit={parser}
       rules={RULES}
       style={{
-        body: { ...typography.body, color: colors.textPrimary, gap: spacing.md },
+        body: { color: colors.textPrimary, gap: spacing.md },
         paragraph: { marginTop: 0, marginBottom: 0 },
         heading2: heading,
         heading3: typography.bodyStrong,

@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { isoDateSchema } from '../content/commonSchema';
 import { formatNumericDate } from '../text/formatDate';
-import { formatNumber } from '../text/formatNumber';
+import { formatEuros } from '../text/formatNumber';
 import { parseAmount, type AmountError } from '../text/parseAmount';
 import { parseDate, type DateError } from '../text/parseDate';
 
-export const AGENCY_SENDERS = ['caf', 'france_travail', 'cpam', 'crous'] as const;
+const AGENCY_SENDERS = ['caf', 'france_travail', 'cpam', 'crous'] as const;
 export const SENDERS = [...AGENCY_SENDERS, 'landlord', 'bank'] as const;
 
 /** What the server read on a photographed letter, with the user's corrections. */
@@ -37,9 +37,12 @@ type LetterFormResult =
 
 const EMPTY_VALUE = { isValid: true, value: null } as const;
 
+export const isAgency = (sender: Sender | null): boolean =>
+  AGENCY_SENDERS.some(agency => agency === sender);
+
 export const buildLetterForm = ({ sender, amount, deadline }: LetterDetails): LetterForm => ({
   sender: sender ?? 'other',
-  amount: amount === null ? '' : formatNumber(amount),
+  amount: amount === null ? '' : formatEuros(amount).replace(/\s€$/, ''),
   deadline: deadline === null ? '' : formatNumericDate(deadline),
 });
 
