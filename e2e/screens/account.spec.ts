@@ -49,12 +49,12 @@ test('paywall screens', async ({ page }) => {
   await openApp(page, { settings: { time: null, billing: 'no_offers' } });
   await exhaustQuota(page);
   await openAccount(page);
-  await pressButton(page, 'Voir les formules');
+  await pressButton(page, 'Voir les offres');
   await inspectWhenShown(page, 'pas encore disponibles', 'paywall-unavailable');
 
   await pressButton(page, 'Fermer');
   await writeSetting(page, 'billing', 'normal');
-  await pressButton(page, 'Voir les formules');
+  await pressButton(page, 'Voir les offres');
   await inspectWhenShown(page, 'Sans renouvellement', 'paywall-offers');
 
   await page.route(API_REQUESTS, route => route.abort());

@@ -6,17 +6,22 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from django.db import transaction
-from django.db.models import Q
 from django.utils import timezone
 
 from apps.accounts.callers import Caller
 from apps.accounts.models import Installation, User
 from apps.core.errors import InvalidTokenError
 from apps.entitlements.errors import QuotaExceededError
-from apps.entitlements.models import Entitlement, Plan, Purchase
+from apps.entitlements.models import Entitlement, Plan
 from apps.updates.notifications import notify_entitlement_changed
 
 FREE_TOPIC_LIMIT = 5
+STATUS_FIELDS = [
+    "entitlement__month_key",
+    "entitlement__topics_used",
+    "purchase__expires_at",
+    "purchase__plan",
+]
 
 
 @dataclass(frozen=True)
@@ -90,19 +95,19 @@ def _lock_entitlement(**owner: Installation | User) -> Entitlement:
 
 
 def _read_status(*, installation_digest: str, user: User | None) -> EntitlementStatus:
-    # A scalar subquery, unlike a join, lets PostgreSQL use both indexes for the OR.
-    installation_id = Installation.objects.filter(id_digest=installation_digest).values("id")[:1]
-    is_owned = Q(installation=installation_id)
+    # One query per owner, with a row per purchase: this runs at every launch of the app.
+    rows = [*Installation.objects.filter(id_digest=installation_digest).values_list(*STATUS_FIELDS)]
     if user is not None:
-        is_owned |= Q(user=user)
+        rows += User.objects.filter(id=user.id).values_list(*STATUS_FIELDS)
 
-    month_key = get_current_month_key()
-    purchases = Purchase.objects.filter(is_owned, expires_at__gt=timezone.now())
-    purchase = purchases.order_by("-expires_at").first()
+    now, month_key = timezone.now(), get_current_month_key()
+    counts = [count for row_month_key, count, _, _ in rows if row_month_key == month_key]
+    active_plans = [(expiry, plan) for _, _, expiry, plan in rows if expiry and expiry > now]
+    expires_at, plan = max(active_plans, default=(None, Plan.FREE))
     return EntitlementStatus(
-        plan=Plan(purchase.plan) if purchase else Plan.FREE,
-        expires_at=purchase.expires_at if purchase else None,
-        topics_used=_count_topics(Entitlement.objects.filter(is_owned), month_key),
+        plan=Plan(plan),
+        expires_at=expires_at,
+        topics_used=max(counts, default=0),
         month_key=month_key,
     )
 
