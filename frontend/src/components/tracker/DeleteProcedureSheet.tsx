@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Procedure } from '../../domain/procedures/procedure';
 import { useToast } from '../../hooks/useToast';
+import { deleteAgencyCase } from '../../stores/followUpStore';
 import { deleteProcedure } from '../../stores/procedureStore';
 import ConfirmSheet from '../common/ConfirmSheet';
 
@@ -18,6 +19,7 @@ const DeleteProcedureSheet = ({ procedure, onDeleted, onClose }: Props) => {
   const handleConfirm = () => {
     onDeleted();
     deleteProcedure(procedure.id);
+    deleteAgencyCase(procedure.claimId);
     showToast(t('delete.done'));
   };
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import AgencyLetterSection from '../../components/agency/AgencyLetterSection';
 import ClaimProcedureSteps from '../../components/claims/ClaimProcedureSteps';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
@@ -73,6 +74,7 @@ const ProcedureDetailScreen = ({ navigation, route }: ScreenProps<'ProcedureDeta
           templates={benefit.deadlines}
         />
       )}
+      <AgencyLetterSection procedure={procedure} />
       {claim ? (
         <ClaimProcedureSteps claim={claim} procedure={procedure} />
       ) : (
