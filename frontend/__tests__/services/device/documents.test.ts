@@ -13,7 +13,7 @@ jest.mock('expo-asset', () => ({
 jest.mock('@expo-google-fonts/inter/400Regular', () => ({ Inter_400Regular: 1 }));
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-  digest: (algorithm, bytes) => require('node:crypto').subtle.digest(algorithm, bytes),
+  digest: (algorithm, bytes) => jest.requireActual('node:crypto').subtle.digest(algorithm, bytes),
 }));
 jest.mock('expo-file-system', () => {
   class Entry {
