@@ -40,6 +40,10 @@ describe('the monthly total of a household that receives the RSA', () => {
     expect(summarize({ receivedBenefits: ['rsa'] }).monthlyTotal).toBe(308 - (652 - 573));
   });
 
+  it('keeps the current RSA in the received total', () => {
+    expect(summarize({ receivedBenefits: ['rsa'] }).receivedMonthlyTotal).toBe(652);
+  });
+
   it('has no adjustment when nothing is left to claim', () => {
     expect(summarize({ receivedBenefits: ['rsa', 'housing_aid'] }).totalAdjustments).toEqual([]);
   });

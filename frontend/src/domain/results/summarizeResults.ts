@@ -29,7 +29,7 @@ export interface ResultSummary {
   /** Whole euros a month still to claim. */
   monthlyTotal: number;
   totalAdjustments: TotalAdjustment[];
-  /** Whole euros a month, estimated, of the benefits already received. */
+  /** Whole euros a month, estimated, of the benefits already received, before any new claim. */
   receivedMonthlyTotal: number;
   /** Eligible benefits not yet received, of any period. */
   claimableCount: number;
@@ -94,18 +94,17 @@ export const summarizeResults = (
   for (const row of rows) groups[getResultGroup(row)].push(row);
 
   const currentResults = evaluateReceivedBenefits(profile, ruleset, date, receivedCodes);
-  const { amount, adjustments } = computeMonthlyTotal(
-    rows.filter(isAddable),
-    listReceivedLosses(groups.received, currentResults)
-  );
+  const receivedLosses = listReceivedLosses(groups.received, currentResults);
+  const { amount, adjustments } = computeMonthlyTotal(rows.filter(isAddable), receivedLosses);
   return {
     rows,
     groups,
     monthlyTotal: amount,
     totalAdjustments: adjustments,
-    receivedMonthlyTotal: groups.received
-      .filter(isAddable)
-      .reduce((total, row) => total + Math.round(row.amount ?? 0), 0),
+    receivedMonthlyTotal: [...groups.received.filter(isAddable), ...receivedLosses].reduce(
+      (total, item) => total + Math.round(item.amount ?? 0),
+      0
+    ),
     claimableCount: rows.filter(row => row.status === 'eligible' && !row.isReceived).length,
   };
 };
