@@ -13,8 +13,13 @@ REPETITION_WEIGHT = 0.5
 # Five digits without any separator are an amount whose decimal comma the OCR lost: no match.
 _AMOUNT = re.compile(
     r"(?<![\d/])(?<!\d[,.])(?P<euros>\d{1,3}(?:[ .]\d{3}){1,2}|\d{1,4}|\d{5,7}(?=[,.]\d))"
-    r"(?:(?:[,.] ?(?P<cents>\d{1,2}))? ?(?:€|eur(?:os?)?\b|e\b)(?:(?<=€)(?P<suffix>\d\d)\b)?"
+    r"(?:(?:[,.] ?(?P<cents>\d{1,2}))? ?(?:€|eur(?:os?)?\b|(?<=\d\d)e\b)(?:(?<=€)(?P<suffix>\d\d)\b)?"
     r"|,(?P<column_cents>\d\d)\W*$)"
+)
+
+_MONEY_AT_STAKE = re.compile(
+    r"dette|\bindu|trop.percu|impaye|retard de|debiteur|rembourser|restitu|reverser|retenu|"
+    r"penalite|suspen|saisie|caution|depot de garantie|frais|regularis|mise en demeure"
 )
 
 _CUES_BEFORE: Cues = {
@@ -25,6 +30,7 @@ _CUES_BEFORE: Cues = {
     r"solde (du\W*$|debiteur de charges|en (notre|ma) faveur)|(total|sommes?) due?s?\W*$": 4,
     r"penalite|amende|saisie|impaye|mise? en demeure|mettons en demeure|commandement": 3,
     r"retenu|retiens|retenons|conserv|gard(e|er|ons)\b|dedui[srt]": 3,
+    r"nous (restituer|verser)|est debiteur de|(rendr|restituer)\w+ pas": 3,
     r"rembourser|reverser|\bregler|\bpayer|acquitter|reclam|regulariser|complement de": 3,
     r"suspen|interromp|supprim|bloqu|cess(e|ons|era)": 3,
     r"nouve(au|l|lle) (montant|loyer|aide|droit)|desormais|(pass|port|ramen|revis)\w+ a\b": 3,
@@ -34,7 +40,7 @@ _CUES_BEFORE: Cues = {
     r"\bfrais\b|(retenue|penalite|dette|indu|trop-percu) (totale? )?de\W*$": 1,
     r"s'eleve|montant|somme de|soit\W*$": 1,
     # Figures that only explain it.
-    r"plafon|seuil|maximum|minimum|limite de|insaisissable|autorise|au-dela|superieur": -6,
+    r"plafon|seuil|maximum|minimum|limite de|insaisissable|autoris|au-dela|superieur|prix": -6,
     r"^\W*(\w+ ){0,2}(ressources|revenus|quotient)\b|\b(un|votre) (salaire|patrimoine)": -4,
     r"(ressources|revenus|salaires?|quotient|capital)\b[^,]{0,45}(,? soit)?\W*$": -3,
     r"aviez (droit|verse)|auriez du|\betait de|actuel|ancien|jusqu'ici|au lieu de|initial": -3,
@@ -42,6 +48,7 @@ _CUES_BEFORE: Cues = {
     r"provisions?\b|acompte": -3,
     r"avons notifie|avions|a examine|remise (\w+ )?de\W*$|loyer (declare|mensuel|est de)": -3,
     r"solde (de votre|du) compte|compte presente un solde|(nouveau|ancien|votre) solde": -2,
+    r"cout(e|era|erait)\b|devis|(votre|un|le) loyer( de)?\W*$": -1,
     r"annuel|par an\b": -4,
     # Instalments, and what is left for the recipient.
     r"(mensualites|echeances|versements|fois|par retenues) de\W*$|a raison de\W*$": -6,
@@ -86,10 +93,10 @@ def extract_amount(sentences: list[str]) -> Decimal | None:
             + ARITHMETIC_WEIGHT * _is_sum_or_difference(amount, amounts - {amount})
         )
 
-    best_amount = max(scores_by_amount, key=score_amount, default=None)
-    if best_amount is None or score_amount(best_amount) < MIN_AMOUNT_SCORE:
-        return None
-    return best_amount
+    # In a letter about money owed or withheld, an amount needs no cue of its own.
+    min_score = 0 if _MONEY_AT_STAKE.search(" ".join(sentences)) else MIN_AMOUNT_SCORE
+    candidates = [amount for amount in amounts if score_amount(amount) >= min_score]
+    return max(candidates, key=lambda amount: (score_amount(amount), amount), default=None)
 
 
 def _parse_amount(mention: Mention) -> Decimal:

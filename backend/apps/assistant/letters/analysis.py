@@ -25,6 +25,10 @@ _SENDER_TERMS = {
     Sender.LANDLORD: "propriétaire",
     Sender.BANK: "banque",
 }
+_PAYING_AGENCIES = {Sender.CAF, Sender.CPAM, Sender.FRANCE_TRAVAIL}
+_REPAYMENT_DEMAND = re.compile(
+    r"nous (restituer|rembourser|reverser|devez)|redevable|indument|dette est"
+)
 _SUBJECT = re.compile(r"(?:^\W*objet\b|\bobjet ?:)(.*)")
 # Greetings, and the appeal and security notices that end letters on any subject.
 _BOILERPLATE = re.compile(
@@ -53,7 +57,11 @@ def analyze_letter(
     sender = identify_sender(sentences)
     subject = next((match[1] for line in sentences if (match := _SUBJECT.search(line))), "")
     context = f"{_SENDER_TERMS[sender] if sender else sentences[0]} {question}"
-    ranking = index.rank_question(f"{context} {_extract_body(sentences)}")
+    body = _extract_body(sentences)
+    if sender in _PAYING_AGENCIES and _REPAYMENT_DEMAND.search(body):
+        # Such a letter mostly names the benefit that was overpaid, which has its own sheet.
+        context += " trop-perçu à rembourser"
+    ranking = index.rank_question(f"{context} {body}")
     if subject:
         ranking = ranking.blend_with(index.rank_question(f"{context} {subject}"))
     min_coverage = KNOWN_SENDER_MIN_COVERAGE if sender else UNKNOWN_SENDER_MIN_COVERAGE

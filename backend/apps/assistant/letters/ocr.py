@@ -48,7 +48,7 @@ def _recognize_page(photo: Image.Image) -> str:
     expires_at = time.monotonic() + OCR_TIMEOUT_SECONDS
     page = prepare_page(photo)
     if page is None:
-        raise PhotoUnreadableError("photo is blank")
+        raise PhotoUnreadableError("photo has no lines of text")
     # Tesseract's own orientation detection misjudges blurred pages, so both are read.
     for angle in (0, 180):
         words = _run_tesseract(page.rotate(angle), max(expires_at - time.monotonic(), 0.001))

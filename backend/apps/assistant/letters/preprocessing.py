@@ -16,24 +16,26 @@ MIN_INK_DARKNESS = 0.08
 INK_MARGIN_PIXELS = 14
 MIN_INK_PIXEL_COUNT = 500
 MAX_INK_SAMPLE_SIZE = 40_000
+MIN_LINE_SHARPNESS_RATIO = 2.5
 SKEW_ANGLES_DEGREES = np.arange(-15, 15.01, 0.25)
 
 
 def prepare_page(photo: Image.Image) -> Image.Image | None:
-    """Return the text area upright or upside down, or None when `photo` has no visible marks."""
+    """Return the text area upright or upside down, or None when `photo` has no text lines."""
     page = ImageOps.contain(photo, (OCR_LONG_SIDE_PIXELS, OCR_LONG_SIDE_PIXELS))
     if _has_light_text(page):
         page = ImageOps.invert(page)
     darkness = _measure_darkness(page.filter(ImageFilter.GaussianBlur(DENOISE_RADIUS_PIXELS)))
     ink = _find_ink(darkness)
-    if np.count_nonzero(ink) < MIN_INK_PIXEL_COUNT:
+    angle = _find_line_angle(ink)
+    if angle is None:
         return None
 
     # Tesseract reads any texture as words, so everything away from the ink becomes white.
     is_near_ink = ndimage.maximum_filter(ink, size=2 * INK_MARGIN_PIXELS + 1)
     strokes = Image.fromarray((255 * darkness * is_near_ink).astype(np.uint8))
     strokes = strokes.filter(ImageFilter.UnsharpMask(radius=2, percent=200, threshold=0))
-    level = strokes.rotate(_find_line_angle(ink), Image.Resampling.BICUBIC, expand=True)
+    level = strokes.rotate(angle, Image.Resampling.BICUBIC, expand=True)
     return ImageOps.invert(ImageOps.expand(level.crop(level.getbbox()), MAX_STROKE_WIDTH_PIXELS))
 
 
@@ -69,9 +71,14 @@ def _find_ink(darkness: NDArray[np.float32]) -> NDArray[np.bool_]:
     return ink
 
 
-def _find_line_angle(ink: NDArray[np.bool_]) -> float:
-    """Return the counter-clockwise rotation in degrees that gives the sharpest row profile."""
+def _find_line_angle(ink: NDArray[np.bool_]) -> float | None:
+    """Return the counter-clockwise rotation in degrees that gives the sharpest row profile.
+
+    None means that `ink` forms no lines. Tesseract would spend many seconds on such a texture.
+    """
     rows, columns = np.nonzero(ink)
+    if rows.size < MIN_INK_PIXEL_COUNT:
+        return None
     sample = np.random.default_rng(0).permutation(rows.size)[:MAX_INK_SAMPLE_SIZE]
     rows, columns = rows[sample], columns[sample]
 
@@ -81,4 +88,7 @@ def _find_line_angle(ink: NDArray[np.bool_]) -> float:
         profile = np.bincount(((offsets - offsets.min()) / 4).astype(int))
         return float(np.sum(np.square(profile[2:] - profile[:-2])))
 
-    return float(max([*SKEW_ANGLES_DEGREES, *(SKEW_ANGLES_DEGREES + 90)], key=measure_sharpness))
+    angles = [*SKEW_ANGLES_DEGREES, *(SKEW_ANGLES_DEGREES + 90)]
+    sharpness = np.array([measure_sharpness(angle) for angle in angles])
+    has_lines = sharpness.max() >= MIN_LINE_SHARPNESS_RATIO * np.median(sharpness)
+    return float(angles[sharpness.argmax()]) if has_lines else None

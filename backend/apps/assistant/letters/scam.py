@@ -28,10 +28,14 @@ _AGENCY = (
 _BAIT = r"\baides?\b|allocation|\bprimes?\b|rembours|versement|mes-?droits|verif|securi|renouvel"
 _SECRET = (
     r"(numeros?|coordonnees|informations|donnees|photo) de (votre |la )?carte( bancaire| bleue)|"
+    r"(copie|recto|verso)[^.]{0,25}carte (bancaire|bleue)|"
     r"numero de (votre )?carte\b(?! vitale)|cryptogramme|mot de passe|vos identifiants|"
     r"code (secret|confidentiel|recu|de (securite|validation|confirmation))"
 )
-_REQUEST = r"(confirm|saisi|renseign|communiqu|indiqu|entr|envoy|transmet|fourni|donn|verifi|valid)"
+_REQUEST = (
+    r"\b(confirm|saisi|renseign|communiqu|indiqu|entre[rz]|envoy|transmet|fourni|donne[rz]|"
+    r"verifi|valide[rz]|retourne[rz]|joign)"
+)
 
 _SIGNS: Cues = {
     rf"{_REQUEST}[^.]{{0,80}}({_SECRET})": 3,
@@ -43,11 +47,11 @@ _SIGNS: Cues = {
     r"^.{0,30}(\+33 ?|\b0)[67]( ?\d\d){4}": 1,
     r"(avec|munissez-vous de|munie? de) votre carte (bancaire|bleue)": 1,
     r"cliqu|(ce|le) lien|lien (ci-dessous|suivant|securise)|\bici ?:": 1,
-    r"(sous|dans les|plus que) (24|48|72) ?h|ce soir|avant minuit|"
+    r"(sous|dans les|plus que|valable) (24|48|72) ?h|ce soir|avant minuit|"
     r"immediatement|urgent|\bvite\b|dernier (avis|rappel)": 1,
     r"expir|(compte|carte|acces|droits)[^.]{0,25}(bloque|desactive|restreint|perdus)": 1,
     r"(rembours|versement|prime|colis|virement)[^.]{0,45}(en attente|vous attend|disponible)": 1,
-    r"(eligible|admissible) a|felicitations|ete selectionne|avez gagne|reclamez|pas reclame|"
+    r"(eligible|admissible) a|felicitations|ete selectionne|avez gagne|reclamez|(pas|non) reclame|"
     r"nouvelle carte vitale": 1,
     r"frais (de (dossier|livraison|port|deblocage|reexpedition)|d.(envoi|expedition))": 1,
     r"debloquer|compte securise|cher\(e\)|cher (client|allocataire|assure|usager|beneficiaire)": 1,

@@ -4,7 +4,7 @@ import logging
 import threading
 from concurrent.futures import Future, ThreadPoolExecutor
 
-from django.db import connection
+from django.db import DatabaseError, connection
 
 from apps.assistant.retrieval.classifier import SheetClassifier
 from apps.assistant.retrieval.index import SheetIndex
@@ -18,15 +18,15 @@ class ClassifierCache:
     def __init__(self) -> None:
         self._lock = threading.Lock()
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="assistant-training")
-        self._version: str | None = None
+        self._content: AssistantContent | None = None
         self._training: Future[SheetClassifier] | None = None
         self._classifier: SheetClassifier | None = None
 
     def get_classifier(self, content: AssistantContent) -> SheetClassifier:
         """Return the newest trained classifier. Blocks only while the process has none."""
         with self._lock:
-            if self._training is None or self._version != content.version:
-                self._version = content.version
+            if self._training is None or self._content is not content:
+                self._content = content
                 self._training = self._executor.submit(self._train_classifier, content)
             training = self._training
         return self._classifier or training.result()
@@ -56,7 +56,7 @@ def preload_sheet_index() -> None:
     def load_index() -> None:
         try:
             get_sheet_index()
-        except Exception as error:
+        except (ContentUnavailableError, DatabaseError) as error:
             logger.warning("The sheet index was not preloaded: %r", error)
         finally:
             connection.close()

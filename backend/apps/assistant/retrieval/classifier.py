@@ -11,7 +11,7 @@ from apps.content.selectors import AssistantContent
 
 # Fitted by `python -m dev.calibrate_assistant`, in the order of the fields of Signals.
 SHEET_WEIGHTS = np.array([3.77, 0.6])
-COVERAGE_WEIGHTS = np.array([13.61, 0.91, -3.88, -2.27])
+COVERAGE_WEIGHTS = np.array([13.32, 0.93, -4.01, -2.24])
 
 
 @dataclass(frozen=True)

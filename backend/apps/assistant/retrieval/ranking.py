@@ -1,11 +1,11 @@
 from collections.abc import Container, Mapping
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from enum import StrEnum
 from heapq import nlargest
 
 CANDIDATE_COUNT = 3
-MIN_COVERAGE = 0.6
-MIN_ANSWER_PROBABILITY = 0.65
+MIN_COVERAGE = 0.5
+MIN_ANSWER_PROBABILITY = 0.7
 
 
 class Outcome(StrEnum):
@@ -50,4 +50,4 @@ class Ranking:
 
     def restrict_to(self, sheet_ids: Container[str]) -> "Ranking":
         kept = {key: value for key, value in self.probabilities.items() if key in sheet_ids}
-        return replace(self, probabilities=kept)
+        return Ranking(kept, coverage=self.coverage * sum(kept.values()))
