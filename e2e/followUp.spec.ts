@@ -31,9 +31,9 @@ test('follow-up: a what-if compares budgets and leaves the profile unchanged', a
 
 test('follow-up: a coming right is reminded, then announced with its cause', async ({ page }) => {
   await openApp(page, { stores: createProfileStores(YOUNG_ADULT) });
-  await expect(page.getByText('Possible dès le 20 mars 2027').first()).toBeVisible();
+  await expect(page.getByText('Possible dès le 20 mars 2027')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Me le rappeler' }).first().click();
+  await pressButton(page, 'Me le rappeler');
   await expect
     .poll(async () => (await readStore(page, 'procedures'))?.deadlines[0].dueDate)
     .toBe('2027-03-20');

@@ -14,7 +14,7 @@ import { createProfileStores, SINGLE_PARENT } from '../support/profiles';
 test('screens: what-if', async ({ page }) => {
   await openWhatIf(page, SINGLE_PARENT);
   await page.getByLabel('Votre salaire net par mois').fill('1450');
-  await page.getByRole('img', { name: /^550/ }).locator('path').first().waitFor();
+  await page.getByRole('img', { name: /^550/ }).locator('circle').first().waitFor();
   await inspectScreen(page, 'what-if');
 
   await pressButton(page, /^Changer le loyer/);

@@ -36,7 +36,7 @@ const WageChart = ({ sentence, points, currentWage, targetWage }: Props) => {
     },
     {
       label: t('chart.target', { wage: formatWholeEuros(targetWage) }),
-      style: [styles.square, { backgroundColor: colors.warning }],
+      style: [styles.square, { backgroundColor: colors.success }],
     },
   ];
 

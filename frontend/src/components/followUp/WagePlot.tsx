@@ -47,7 +47,7 @@ const WagePlot = ({ points, width, currentWage, targetWage }: Props) => {
     spacing: getSpacing(point, index),
     hideDataPoint: point.wage !== currentWage && point.wage !== targetWage,
     dataPointShape: point.wage === targetWage ? 'rectangular' : 'circular',
-    dataPointColor: point.wage === targetWage ? colors.warning : colors.textPrimary,
+    dataPointColor: point.wage === targetWage ? colors.success : colors.textPrimary,
     dataPointRadius: MARKER_SIZE / 2,
     dataPointWidth: MARKER_SIZE,
     dataPointHeight: MARKER_SIZE,

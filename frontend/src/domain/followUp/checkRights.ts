@@ -89,7 +89,11 @@ function* listUpdates(
     );
     updates.push({ code, before, after, cause, reason: condition?.text ?? null });
   }
-  return updates;
+
+  const getAnnualChange = ({ code, before, after }: RightsUpdate) =>
+    Math.abs(after.amount - before.amount) *
+    (release.benefits[code]?.period === 'monthly' ? 12 : 1);
+  return updates.sort((first, second) => getAnnualChange(second) - getAnnualChange(first));
 }
 
 /**

@@ -49,5 +49,9 @@ export function* findUpcomingRights(
     }
     startDate = date;
   }
-  return rights;
+
+  // The Christmas bonus follows from the RSA without a claim, so one reminder serves both.
+  const needsClaim = ({ code }: UpcomingRight) => !ruleset.benefits[code]?.isAutomatic;
+  const claimDates = rights.filter(needsClaim).map(({ date }) => date);
+  return rights.filter(right => needsClaim(right) || !claimDates.includes(right.date));
 }
