@@ -1,4 +1,6 @@
-import { checkPayment } from '../../../src/domain/followUp/checkPayment';
+import { checkPayment, estimateCurrentPayment } from '../../../src/domain/followUp/checkPayment';
+import { buildTenant } from '../../support/followUp';
+import { loadRelease, TODAY } from '../../support/rulesets';
 
 it.each([
   [212.4, 'consistent', 0],
@@ -14,6 +16,16 @@ it.each([
 
 it('warns of an overpayment when the benefit is refused', () => {
   expect(checkPayment({ status: 'not_eligible', amount: null }, 90)?.verdict).toBe('overpaid');
+});
+
+it('does not lower the RSA for a housing aid that is not claimed', () => {
+  const profile = buildTenant({
+    employment: 'inactive',
+    monthlyNetIncome: 0,
+    receivedBenefits: ['rsa'],
+  });
+
+  expect(estimateCurrentPayment(profile, loadRelease(), TODAY, 'rsa')?.amount).toBe(651.69);
 });
 
 it('gives no verdict on an undecided benefit', () => {

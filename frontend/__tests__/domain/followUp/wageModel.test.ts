@@ -21,7 +21,7 @@ const createModel = (profile, ruleset = release) =>
 
 describe('computeCurve', () => {
   it('gives each of its 25 points the wage plus the totals of Results', () => {
-    const profile = buildTenant({ monthlyNetIncome: 1130, receivedBenefits: ['housing_aid'] });
+    const profile = buildTenant({ monthlyNetIncome: 1130, receivedBenefits: ['activity_bonus'] });
 
     const points = runToCompletion(computeCurve(createModel(profile), 100));
 

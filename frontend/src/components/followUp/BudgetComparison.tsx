@@ -23,8 +23,11 @@ interface Props {
   onAsk: (fields: FieldName[]) => void;
 }
 
+/** An adjustment without a cause is a loss that the rows already show. */
 const sumAdjustments = ({ summary }: Budget): number =>
-  summary.totalAdjustments.reduce((total, { amount }) => total - amount, 0);
+  summary.totalAdjustments
+    .filter(({ causeCode }) => causeCode !== null)
+    .reduce((total, { amount }) => total - amount, 0);
 
 const BudgetComparison = ({ before, after, onAsk }: Props) => {
   const { t } = useTranslation(['followUp', 'common']);

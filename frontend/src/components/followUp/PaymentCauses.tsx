@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FieldName } from '../../domain/profile/registry';
+import type { BenefitResult } from '../../domain/rules/evaluateBenefits';
 import { explainBenefit } from '../../domain/rules/explainBenefit';
 import { useToday } from '../../hooks/useToday';
 import { useRelease } from '../../stores/contentStore';
@@ -13,13 +14,13 @@ import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';
 
 interface Props {
-  code: string;
+  result: BenefitResult;
   verdict: 'underpaid' | 'overpaid';
   onAsk: (fields: FieldName[]) => void;
 }
 
-/** Why a payment may differ from the estimate of benefit `code`. */
-const PaymentCauses = ({ code, verdict, onAsk }: Props) => {
+/** Why a payment may differ from the estimate in `result`. */
+const PaymentCauses = ({ result: { code, status }, verdict, onAsk }: Props) => {
   const { t } = useTranslation('followUp');
   const profile = useProfile();
   const release = useRelease();
@@ -33,7 +34,7 @@ const PaymentCauses = ({ code, verdict, onAsk }: Props) => {
   const { conditions, assumptions, outdatedParameters } = explanation;
   const refusal = conditions.find(({ state }) => state === 'failed');
   const causes = [
-    refusal && t('payment.causes.refusal', { reason: refusal.text }),
+    status === 'not_eligible' && refusal && t('payment.causes.refusal', { reason: refusal.text }),
     ...t(`payment.${verdict}.causes`).split('\n'),
     verdict === 'underpaid' && code === 'housing_aid' && t('payment.causes.landlord'),
     outdatedParameters.length > 0 && t('payment.causes.outdated'),

@@ -1,9 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { checkPayment, findPayerSender } from '../../domain/followUp/checkPayment';
+import {
+  checkPayment,
+  estimateCurrentPayment,
+  findPayerSender,
+} from '../../domain/followUp/checkPayment';
 import type { FieldName } from '../../domain/profile/registry';
 import type { ResultRow } from '../../domain/results/resultRow';
 import { formatEuros, formatWholeEuros } from '../../domain/text/formatNumber';
+import { useToday } from '../../hooks/useToday';
+import { useRelease } from '../../stores/contentStore';
+import { useProfile } from '../../stores/profileStore';
 import AgencyReplyRow from '../agency/AgencyReplyRow';
 import Banner from '../common/Banner';
 import Card from '../common/Card';
@@ -23,13 +30,14 @@ interface Props {
 
 const PaymentResult = ({ row, paidAmount, onAsk }: Props) => {
   const { t } = useTranslation('followUp');
-  const check = checkPayment(row, paidAmount);
+  const result = estimateCurrentPayment(useProfile(), useRelease(), useToday(), row.code) ?? row;
+  const check = checkPayment(result, paidAmount);
   if (check === null) {
     return (
       <UncertaintyBanner
         title={t('uncertainty.comparison')}
-        rows={[row]}
-        fields={row.missingFields}
+        rows={[{ ...row, ...result }]}
+        fields={result.missingFields}
         onAsk={onAsk}
       />
     );
@@ -51,9 +59,12 @@ const PaymentResult = ({ row, paidAmount, onAsk }: Props) => {
         <ValueRow label={t('payment.estimate')} value={formatWholeEuros(check.estimate)} />
         <ValueRow isTotal label={t('payment.difference')} value={difference} />
       </RowGroup>
+      {check.estimate !== Math.round(row.amount ?? 0) && (
+        <IconLine isCaption icon="info" text={t('payment.receivedOnly')} />
+      )}
       {verdict !== 'consistent' && (
         <>
-          <PaymentCauses code={row.code} verdict={verdict} onAsk={onAsk} />
+          <PaymentCauses result={result} verdict={verdict} onAsk={onAsk} />
           <Section title={t('payment.actions')}>
             <Card>
               {t(`payment.${verdict}.actions`)

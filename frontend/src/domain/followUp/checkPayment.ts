@@ -1,6 +1,8 @@
 import type { Regime } from '../agency/notice';
 import type { Benefit } from '../content/benefitSchema';
-import type { BenefitResult } from '../rules/evaluateBenefits';
+import type { Profile } from '../profile/registry';
+import type { Ruleset } from '../rules/definitions';
+import { type BenefitResult, evaluateReceivedBenefits } from '../rules/evaluateBenefits';
 
 export type PaymentVerdict = 'consistent' | 'underpaid' | 'overpaid';
 
@@ -29,6 +31,18 @@ export const isPaymentCheckable = ({ estimate, period }: Benefit): boolean =>
 /** Returns undefined for a payer whose letters the app cannot answer. */
 export const findPayerSender = ({ payer }: Benefit): string | undefined =>
   SENDERS_BY_PAYER.find(([name]) => payer.startsWith(name))?.[1];
+
+/** Unlike Results, this ignores the benefits not yet claimed: they do not lower today's payment. */
+export const estimateCurrentPayment = (
+  profile: Profile,
+  ruleset: Ruleset,
+  date: string,
+  code: string
+): BenefitResult | undefined =>
+  evaluateReceivedBenefits(profile, ruleset, date, [
+    code,
+    ...(profile.receivedBenefits ?? []),
+  ]).find(result => result.code === code);
 
 /** Returns null while the benefit has no estimate. A refused benefit is estimated at 0. */
 export const checkPayment = (

@@ -53,7 +53,6 @@ const WhatIfScreen = () => {
       }
     >
       <LiveAmountField
-        selectTextOnFocus
         label={t('whatIf.wage')}
         hint={t(`whatIf.wageHints.${wageEffect}`)}
         value={whatIf.wageText}
