@@ -13,7 +13,8 @@ REPETITION_WEIGHT = 0.5
 # Five digits without any separator are an amount whose decimal comma the OCR lost: no match.
 _AMOUNT = re.compile(
     r"(?<![\d/])(?<!\d[,.])(?P<euros>\d{1,3}(?:[ .]\d{3}){1,2}|\d{1,4}|\d{5,7}(?=[,.]\d))"
-    r"(?:(?:[,.] ?(?P<cents>\d{1,2}))? ?(?:€|eur(?:os?)?\b|(?<=\d\d)e\b)(?:(?<=€)(?P<suffix>\d\d)\b)?"
+    r"(?:(?:[,.] ?(?P<cents>\d{1,2}))? ?(?:€|eur(?:os?)?\b|(?<=\d\d)e\b)"
+    r"(?:(?<=€)(?P<suffix>\d\d)\b)?"
     r"|,(?P<column_cents>\d\d)\W*$)"
 )
 
