@@ -49,6 +49,18 @@ export const FAMILY_FIELDS = defineFields({
     hint: 'Il s’ajoute au congé de maternité ou de paternité.',
     why: 'Chaque parent y a droit une fois par naissance.',
   },
+  familyQuotient: {
+    kind: 'required',
+    section: 'household',
+    type: 'amount',
+    unit: 'eur',
+    max: 100_000,
+    appliesWhen: [HAS_CHILDREN],
+    question: 'Quel est votre quotient familial à la Caf ou à la MSA ?',
+    label: 'Quotient familial',
+    hint: 'Cherchez-le dans votre compte. Ce n’est pas celui de l’avis d’impôt.',
+    why: 'L’aide aux vacances en dépend.',
+  },
   childcareMode: {
     ...CHILDCARE,
     type: 'choice',

@@ -1,6 +1,17 @@
-import { anyOf, hasSituation, isOneOf } from '../../conditions';
-import { defineFields } from '../../fieldDefinition';
+import { anyOf, hasSituation, isFalse, isOneOf } from '../../conditions';
+import { type Condition, defineFields } from '../../fieldDefinition';
 import { MONTHLY_AMOUNT } from '../income';
+
+/** A jobseeker with no income and unexhausted rights may be owed the benefit without ticking `job_loss`. */
+const UNPAID_JOBSEEKER: Condition[] = [
+  isOneOf('employment', 'jobseeker'),
+  { field: 'monthlyNetIncome', test: answer => answer === 0 },
+  isFalse('hasExhaustedUnemploymentBenefit'),
+];
+
+/** The result holds when one of `conditions` does, or when all of `UNPAID_JOBSEEKER` do. */
+const includeUnpaidJobseeker = (...conditions: Condition[]): Condition[] =>
+  UNPAID_JOBSEEKER.map(jobseekerCondition => anyOf(...conditions, jobseekerCondition));
 
 const JOB = {
   kind: 'required',
@@ -12,7 +23,7 @@ const JOB = {
 const JOB_LOSS = {
   kind: 'required',
   section: 'income',
-  appliesWhen: [hasSituation('job_loss')],
+  appliesWhen: includeUnpaidJobseeker(hasSituation('job_loss')),
   why: 'L’allocation chômage dépend de la fin du contrat et du temps travaillé.',
 } as const;
 
@@ -40,18 +51,19 @@ export const WORK_FIELDS = defineFields({
     ...JOB,
     type: 'date',
     range: 'any',
-    appliesWhen: [isOneOf('moveStage', 'before_lease')],
+    appliesWhen: [anyOf(isOneOf('moveStage', 'before_lease'), isOneOf('employment', 'apprentice'))],
     question: 'Depuis quand occupez-vous votre poste actuel ?',
     label: 'Début du poste actuel',
-    hint: 'La date d’embauche, ou de votre dernière mutation.',
-    why: 'Une embauche récente ouvre droit à la garantie Visale.',
+    hint: 'La date d’embauche ou de votre dernière mutation. En alternance, le début du contrat.',
+    why: 'La garantie Visale et l’aide Mobili-Jeune dépendent de cette date.',
   },
   monthlyGrossPay: {
     ...JOB,
     ...MONTHLY_AMOUNT,
-    appliesWhen: [
-      anyOf(hasSituation('job_loss', 'work_incapacity'), isOneOf('employment', 'apprentice')),
-    ],
+    appliesWhen: includeUnpaidJobseeker(
+      hasSituation('job_loss', 'work_incapacity'),
+      isOneOf('employment', 'apprentice')
+    ),
     question: 'Quel est votre salaire brut mensuel habituel ?',
     label: 'Salaire brut',
     hint: 'Ligne « salaire brut » de la fiche de paie, avant tout arrêt. Sans les indemnités de fin de contrat.',
@@ -62,7 +74,7 @@ export const WORK_FIELDS = defineFields({
     type: 'integer',
     unit: 'hour',
     max: 80,
-    appliesWhen: [hasSituation('job_loss', 'unrefunded_commuting')],
+    appliesWhen: includeUnpaidJobseeker(hasSituation('job_loss', 'unrefunded_commuting')),
     question: 'Combien d’heures par semaine votre contrat prévoit-il ?',
     label: 'Heures de travail par semaine',
     hint: 'Si le contrat est terminé, indiquez ses heures.',
@@ -102,16 +114,17 @@ export const WORK_FIELDS = defineFields({
     type: 'integer',
     unit: 'month',
     max: 36,
-    question: 'Combien de mois avez-vous travaillé dans les 2 ans avant cette date ?',
+    question:
+      'Combien de mois avez-vous travaillé dans les 2 ans avant la fin du dernier contrat ?',
     label: 'Mois travaillés',
-    hint: 'Tous contrats réunis, sauf ceux déjà indemnisés. Dès 55 ans, comptez sur 3 ans.',
+    hint: 'Tous contrats réunis, sauf ceux déjà indemnisés. Dès 55 ans, comptez sur 3 ans. Sinon, 0.',
   },
   monthsBetweenContracts: {
     ...JOB_LOSS,
     type: 'integer',
     unit: 'month',
     max: 36,
-    question: 'Sur cette période, combien de mois séparent vos contrats ?',
+    question: 'Pendant ces 2 ou 3 ans, combien de mois séparent vos contrats ?',
     label: 'Mois entre deux contrats',
     hint: 'Comptez seulement les trous entre deux contrats. Sans interruption, indiquez 0.',
   },

@@ -1,10 +1,13 @@
-import { IS_RENTING, IS_STUDENT, isOneOf } from '../../conditions';
+import { anyOf, IS_RENTING, IS_STUDENT, isOneOf } from '../../conditions';
 import { defineFields } from '../../fieldDefinition';
 
 const APPRENTICE = {
   kind: 'required',
   section: 'housing',
-  appliesWhen: [isOneOf('employment', 'apprentice'), IS_RENTING],
+  appliesWhen: [
+    isOneOf('employment', 'apprentice'),
+    anyOf(IS_RENTING, isOneOf('moveStage', 'before_lease')),
+  ],
   why: 'L’aide Mobili-Jeune vise les logements pris pour l’alternance.',
 } as const;
 
@@ -29,7 +32,7 @@ export const YOUTH_FIELDS = defineFields({
     max: 1440,
     question: 'À combien de minutes de votre adresse d’avant l’alternance habitez-vous ?',
     label: 'Minutes depuis votre ancienne adresse',
-    hint: 'Pour un aller, en voiture ou en transports. Si vous n’avez pas déménagé, indiquez 0.',
+    hint: 'Pour un aller, depuis votre logement actuel ou futur. Sans déménagement, indiquez 0.',
   },
   paysTwoRents: {
     ...APPRENTICE,
