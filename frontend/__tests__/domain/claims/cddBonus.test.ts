@@ -74,6 +74,14 @@ describe('bonus of a fixed-term contract (Code du travail L1243-8 to L1243-10)',
     });
   });
 
+  it('refers a public contract to its own scheme before the latest revaluation', () => {
+    const assessment = assessClaim('cdd_bonus', { employerType: 'public' }, '2026-06-01');
+
+    expect(assessment).toMatchObject({
+      reason: { values: { maxPay: expect.stringContaining('734,03') } },
+    });
+  });
+
   it('reports the related leave indemnity outside the amount', () => {
     expect(assessContract({}).notices).toEqual([
       { code: 'related_leave', values: { amount: '90,00\u00a0€' } },

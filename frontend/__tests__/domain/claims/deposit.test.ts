@@ -127,6 +127,11 @@ describe('deposit inputs', () => {
     [buildRefund(100, '2026-10-09'), 'refundDate', 'refund_before_key_return'],
     [buildRefund(100, '2027-01-11'), 'refundDate', 'date_future'],
     [{ refundedAmount: 100 }, 'refundDate', 'date_empty'],
+    [
+      { provisionAmount: 300, isSettlementOverdue: true, provisionRefunded: 300 },
+      'provisionRefunded',
+      'refund_above_provision_cap',
+    ],
     [{ depositAmount: -1 }, 'depositAmount', 'amount_negative'],
     [{ acceptedDeductions: '-50' }, 'acceptedDeductions', 'amount_negative'],
     [{ depositAmount: [800] }, 'depositAmount', 'amount_invalid'],

@@ -31,6 +31,15 @@ describe('planEscalation', () => {
     expect(dates).toMatchObject({ reminder: '2027-01-20', court: '2027-01-20' });
   });
 
+  it('suggests no letter after the date advised for the labour court', () => {
+    const dates = planDates({
+      type: 'cdd_bonus',
+      timeLimits: [{ key: 'termination_dispute', date: '2027-01-13' }],
+    });
+
+    expect(dates).toMatchObject({ formal_notice: '2027-01-13', reminder: '2027-01-13' });
+  });
+
   it('refers to the bank mediator between two months and a year after the complaint', () => {
     expect(planDates({ type: 'bank_fees', sentDate: '2027-01-12' })).toMatchObject({
       mediation: '2027-03-27',

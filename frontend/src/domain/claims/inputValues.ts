@@ -16,6 +16,7 @@ export type ClaimInputError =
   | 'list_empty'
   | 'list_too_long'
   | 'refund_before_key_return'
+  | 'refund_above_provision_cap'
   | 'repeat_before_first_rejection'
   | 'debit_before_incident'
   | 'leave_exceeds_gross_pay';

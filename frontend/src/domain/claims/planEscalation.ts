@@ -106,11 +106,13 @@ export const planEscalation = (
     proposalDays: getCurrentValue(context, 'bank_mediation_proposal_days'),
   };
 
-  /** A suggested date never falls after a legal limit that applies to its step. */
-  const limitDate = (stage: Stage): string =>
-    timeLimits
-      .filter(({ key }) => key === 'limitation' || TIME_LIMIT_SETTINGS[key].stepId === stage.id)
+  /** A suggested date never falls after a legal limit of its step or of a later one. */
+  const getDueDate = (stage: Stage): string => {
+    const stepIds = stages.slice(stages.indexOf(stage)).map(({ id }) => id);
+    return timeLimits
+      .filter(({ key }) => stepIds.includes(TIME_LIMIT_SETTINGS[key].stepId))
       .reduce((date, limit) => (limit.date < date ? limit.date : date), stage.date);
+  };
 
   return {
     steps: stages.map(stage => ({
@@ -125,7 +127,7 @@ export const planEscalation = (
         sourceKey: stage.id,
         stepId: stage.id,
         label: translate({ code: stage.title }),
-        dueDate: limitDate(stage),
+        dueDate: getDueDate(stage),
       })),
       ...timeLimits.map(({ key, date }) => ({
         ...TIME_LIMIT_SETTINGS[key],

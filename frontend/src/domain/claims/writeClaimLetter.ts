@@ -11,21 +11,24 @@ export type ClaimLetterKind = (typeof CLAIM_LETTER_KINDS)[number];
 /** The time that our letters give the debtor; the law sets none. */
 const PAYMENT_PERIOD_DAYS = 8;
 
-const WORDING: Record<ClaimType, { firstLetter: string; debtor: string; nextResort: string }> = {
+const WORDING: Record<ClaimType, { firstLetter: string; debtor: string; nextStep: string }> = {
   deposit: {
     firstLetter: 'mise en demeure',
     debtor: 'mon ancien bailleur',
-    nextResort: 'un conciliateur de justice, puis le juge des contentieux de la protection',
+    nextStep:
+      'À défaut, je saisirai un conciliateur de justice, puis le juge des contentieux de la protection.',
   },
   bank_fees: {
     firstLetter: 'réclamation',
     debtor: 'ma banque',
-    nextResort: 'le médiateur bancaire, puis le tribunal judiciaire',
+    // The mediator accepts a request only once the bank has refused or its time to reply has run out.
+    nextStep:
+      'En cas de refus, ou sans réponse dans le délai de traitement des réclamations, je saisirai le médiateur bancaire, puis le tribunal judiciaire.',
   },
   cdd_bonus: {
     firstLetter: 'mise en demeure',
     debtor: 'mon ancien employeur',
-    nextResort: 'le conseil de prud’hommes',
+    nextStep: 'À défaut, je saisirai le conseil de prud’hommes.',
   },
 };
 
@@ -53,7 +56,7 @@ const writeArgument = (options: ClaimLetterOptions): string[] => {
 const writeDemandForPayment = (options: ClaimLetterOptions): string[] => {
   const { requests, enclosures } = options.assessment.demand;
   return [
-    `Je vous mets en demeure de me verser ${writeTotal(options)} dans les ${PAYMENT_PERIOD_DAYS} jours suivant la réception de ce courrier. À défaut, je saisirai ${WORDING[options.type].nextResort}.`,
+    `Je vous mets en demeure de me verser ${writeTotal(options)} dans les ${PAYMENT_PERIOD_DAYS} jours suivant la réception de ce courrier. ${WORDING[options.type].nextStep}`,
     [...requests, `Vous trouverez ci-joint une copie ${enclosures}.`].join(' '),
   ];
 };

@@ -67,7 +67,7 @@ export const assessBankFees = (inputs: BankFeeInputs, context: ClaimContext): Cl
   return {
     status: 'due',
     ...details,
-    demand: writeBankFeeDemand(calculation),
+    demand: writeBankFeeDemand(calculation, inputs.customerType),
     timeLimits: [{ key: 'limitation', date: getFeeLimitationDate(context, earliestDebitDate) }],
   };
 };

@@ -3,8 +3,25 @@ import { formatCents, sumCents } from '../cents';
 import { type BankFeeCalculation, type Excess, getExcessCents } from './calculateBankFees';
 import { formatPeriod } from './formatPeriod';
 import type { CapRule } from './listCharges';
+import type { CustomerType } from './readBankFeeInputs';
 
 const CHARTER = 'charte d’inclusion bancaire';
+const INACTIVE_ACCOUNT_BASIS = 'article R312-19 et arrêté du 21 septembre 2015';
+
+/** The ground for the lower caps, which the letter must state. */
+const CUSTOMER_STATUSES: Record<CustomerType, string | false> = {
+  standard: false,
+  fragile: 'À la date de ces frais, ma situation de fragilité financière était reconnue.',
+  specific_offer: 'À la date de ces frais, j’étais titulaire de l’offre spécifique.',
+  basic_account: 'Mon compte a été ouvert au titre du droit au compte.',
+};
+/** These caps can apply to fees that an earlier cap has already lowered. */
+const CUMULATIVE_RULES: CapRule[] = [
+  'intervention_month',
+  'intervention_reduced_month',
+  'overall_month',
+  'overall_year',
+];
 
 const RULE_CITATIONS: Record<CapRule, string> = {
   intervention: 'Commissions d’intervention, plafond par opération (article R312-4-1)',
@@ -15,12 +32,14 @@ const RULE_CITATIONS: Record<CapRule, string> = {
   rejected_payment: 'Rejet de prélèvement ou de virement (article D133-6)',
   repeated_payment: 'Nouveau rejet d’un même paiement (articles L133-26 et D133-6)',
   administrative_seizure: 'Saisie administrative (article L262 du livre des procédures fiscales)',
-  inactive_account_year: 'Compte inactif (article R312-19)',
-  regulated_savings: 'Épargne réglementée inactive (article R312-19)',
-  estate: 'Frais de succession (article L312-1-4-1)',
+  inactive_account_year: `Compte inactif (${INACTIVE_ACCOUNT_BASIS})`,
+  regulated_savings: `Épargne réglementée inactive (${INACTIVE_ACCOUNT_BASIS})`,
+  estate: 'Frais de succession (articles L312-1-4-1 et D312-1-3)',
   overall_month: `Frais d’incident, plafond mensuel (${CHARTER})`,
   overall_year: `Frais d’incident, plafond annuel (${CHARTER})`,
 };
+
+const listRules = (excesses: Excess[]): CapRule[] => [...new Set(excesses.map(({ rule }) => rule))];
 
 const describeExcesses = (excesses: Excess[]): string => {
   const periods = [...new Set(excesses.map(excess => formatPeriod(excess.period)))];
@@ -33,7 +52,7 @@ const describeExcesses = (excesses: Excess[]): string => {
 /** One item per rule, so that the letter stays on a page however many fees there are. */
 const listItems = ({ excesses, refundedCents }: BankFeeCalculation): ClaimDemand['items'] =>
   keepApplicable([
-    ...[...new Set(excesses.map(excess => excess.rule))].map(rule => {
+    ...listRules(excesses).map(rule => {
       const ruleExcesses = excesses.filter(excess => excess.rule === rule);
       return {
         label: `${RULE_CITATIONS[rule]}, ${describeExcesses(ruleExcesses)}`,
@@ -43,10 +62,35 @@ const listItems = ({ excesses, refundedCents }: BankFeeCalculation): ClaimDemand
     refundedCents > 0 && { label: 'Déjà remboursé', cents: -refundedCents },
   ]);
 
-export const writeBankFeeDemand = (calculation: BankFeeCalculation): ClaimDemand => ({
+const describeFacts = (rules: CapRule[], customerType: CustomerType): string => {
+  const hasOwnFees = rules.some(rule => rule !== 'estate');
+  const accounts = keepApplicable([
+    hasOwnFees && 'sur mon compte',
+    rules.includes('estate') && 'sur une succession dans laquelle j’ai des droits',
+  ]);
+  return keepApplicable([
+    `Des frais prélevés ${accounts.join(' et ')} dépassent les plafonds applicables.`,
+    hasOwnFees && CUSTOMER_STATUSES[customerType],
+    'Ce trop-perçu doit être restitué (article 1302 du code civil).',
+  ]).join(' ');
+};
+
+const introduceItems = (rules: CapRule[]): string =>
+  keepApplicable([
+    'Chaque ligne ci-dessous se termine par le trop-perçu.',
+    rules.slice(1).some(rule => CUMULATIVE_RULES.includes(rule)) &&
+      'Un plafond mensuel ou annuel porte sur les frais déjà ramenés aux plafonds précédents.',
+    'Sauf mention contraire, les articles cités sont ceux du code monétaire et financier.',
+  ]).join(' ');
+
+export const writeBankFeeDemand = (
+  calculation: BankFeeCalculation,
+  customerType: CustomerType
+): ClaimDemand => ({
   subject: 'remboursement de frais bancaires',
   paragraphs: [
-    'Des frais prélevés sur mon compte dépassent les plafonds applicables. Ce trop-perçu doit m’être restitué (article 1302 du code civil). Sauf mention contraire, les articles cités ci-dessous sont ceux du code monétaire et financier.',
+    describeFacts(listRules(calculation.excesses), customerType),
+    introduceItems(listRules(calculation.excesses)),
   ],
   items: listItems(calculation),
   requests: keepApplicable([

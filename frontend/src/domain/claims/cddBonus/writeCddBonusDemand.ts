@@ -13,13 +13,13 @@ interface DemandOptions {
 
 const FIXED_TERM_WORDING = {
   indemnity: 'indemnité de fin de contrat',
-  work: 'en contrat à durée déterminée',
+  work: 'pour vous en contrat à durée déterminée',
   bonusArticle: 'L1243-8',
   leaveArticle: 'L1242-16',
 };
 const AGENCY_WORDING = {
   indemnity: 'indemnité de fin de mission',
-  work: 'en intérim',
+  work: 'en intérim par votre intermédiaire',
   bonusArticle: 'L1251-32',
   leaveArticle: 'L1251-19',
 };
@@ -31,6 +31,13 @@ const describeBonus = ({ contract, rate, paidCents }: ContractBonus): string =>
     paidCents > 0 && `moins ${formatCents(paidCents)} déjà versés`,
   ]).join(', ');
 
+/** An agreement below the legal rate binds the employee only after a training offer. */
+const isReducedRateContested = ({ contract, rate }: ContractBonus): boolean =>
+  !contract.isAgencyWork &&
+  !contract.isTrainingOffered &&
+  contract.agreementRate !== null &&
+  contract.agreementRate < rate;
+
 export const writeCddBonusDemand = (options: DemandOptions): ClaimDemand => {
   const { bonuses, leaveCents } = options;
   const wording = options.isAgencyWork ? AGENCY_WORDING : FIXED_TERM_WORDING;
@@ -40,10 +47,12 @@ export const writeCddBonusDemand = (options: DemandOptions): ClaimDemand => {
 
   return {
     subject: `paiement de l’${wording.indemnity}`,
-    paragraphs: [
+    paragraphs: keepApplicable([
       `J’ai travaillé ${wording.work}. L’${wording.indemnity} ne m’a pas été versée${isPartlyPaid ? ' en totalité' : ''}.`,
       `En application de ${legalBasis}, cette indemnité se calcule sur la rémunération totale brute. Elle devait être payée avec le dernier salaire. Les montants ci-dessous sont exprimés en brut.`,
-    ],
+      bonuses.some(isReducedRateContested) &&
+        'Faute d’offre de formation, le taux réduit de la convention collective ne m’est pas applicable (article L1243-9).',
+    ]),
     items: bonuses.map(bonus => ({ label: describeBonus(bonus), cents: bonus.dueCents })),
     requests: keepApplicable([
       leaveCents > 0 &&
@@ -52,6 +61,6 @@ export const writeCddBonusDemand = (options: DemandOptions): ClaimDemand => {
         'Par la présente, je dénonce mon reçu pour solde de tout compte (article L1234-20).',
       'Merci de me remettre un bulletin de paie rectifié.',
     ]),
-    enclosures: 'du contrat de travail et du dernier bulletin de paie',
+    enclosures: `${bonuses.length > 1 ? 'des contrats' : 'du contrat'} de travail et des bulletins de paie`,
   };
 };

@@ -1,3 +1,5 @@
+import { computeProportionalCap } from '../cents';
+import { getCurrentValue } from '../claimParameters';
 import type { InputReader } from '../InputReader';
 
 const LEASE_TYPES = ['unfurnished', 'furnished', 'mobility', 'not_main_home'] as const;
@@ -13,7 +15,20 @@ const readRefund = (reader: InputReader, keyReturnDate: string) => {
   return { refundedCents, refundDate };
 };
 
-const readProvision = (reader: InputReader) => {
+/** A refund above the lawful provision repays the deposit itself, so its date ends the penalty. */
+const readProvisionRefund = (reader: InputReader, depositCents: number): number => {
+  const refundedCents = reader.readOptionalCents('provisionRefunded');
+  const rate = getCurrentValue(reader.context, 'deposit_provision_max_rate');
+  if (
+    reader.isValid('depositAmount') &&
+    refundedCents > computeProportionalCap(depositCents, rate)
+  ) {
+    reader.reject('provisionRefunded', 'refund_above_provision_cap');
+  }
+  return refundedCents;
+};
+
+const readProvision = (reader: InputReader, depositCents: number) => {
   const provisionCents = reader.readOptionalCents('provisionAmount');
   const isChargesFlatRate = provisionCents > 0 && reader.readFlag('isChargesFlatRate');
   const isSettlementOverdue =
@@ -24,7 +39,7 @@ const readProvision = (reader: InputReader) => {
     isChargesFlatRate,
     isSettlementOverdue,
     finalChargesCents: isSettlementOverdue ? reader.readOptionalCents('finalCharges') : 0,
-    provisionRefundedCents: isSettlementOverdue ? reader.readOptionalCents('provisionRefunded') : 0,
+    provisionRefundedCents: isSettlementOverdue ? readProvisionRefund(reader, depositCents) : 0,
   };
 };
 
@@ -49,7 +64,7 @@ export const readDepositInputs = (reader: InputReader) => {
     leaseType: reader.readOptionalChoice('leaseType', LEASE_TYPES),
     isRentPaidQuarterly: reader.readFlag('isRentPaidQuarterly'),
     isSharedLeaseOngoing: reader.readFlag('isSharedLeaseOngoing'),
-    ...readProvision(reader),
+    ...readProvision(reader, depositCents),
   };
 };
 
