@@ -1,6 +1,14 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, getVisibleText, openApp, pressButton, readStore, test } from './support/app';
+import {
+  expect,
+  getVisibleText,
+  openApp,
+  openTab,
+  pressButton,
+  readStore,
+  test,
+} from './support/app';
 import {
   comparePayment,
   describeNotice,
@@ -73,4 +81,20 @@ test('follow-up: an agency letter gives deadlines, a reply and a procedure', asy
 
   const letter = await readFile(await (await download).path(), 'utf8');
   expect(letter).toMatch(/11 mensualités de 120,00/);
+});
+
+test('follow-up: deleting all data erases the letters and the snapshot', async ({ page }) => {
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await openAgencyReply(page);
+  await describeNotice(page, /RSA/, /^Une aide est refusée/, '05/01/2027');
+  await pressButton(page, /^Contester/);
+  await page.getByLabel(/^Pourquoi contestez-vous/).fill('MARKER');
+  await expect.poll(readStorage).toMatch(/MARKER.+1996-05-14/);
+
+  await page.reload();
+  await openTab(page, 'Mon dossier');
+  await pressButton(page, 'Supprimer toutes mes données');
+  await pressButton(page, 'Tout supprimer');
+
+  await expect.poll(readStorage).not.toMatch(/MARKER|1996-05-14/);
 });

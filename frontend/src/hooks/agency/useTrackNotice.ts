@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getCaseId, type Notice, type ReplyKind } from '../../domain/agency/notice';
+import { getCaseId, listReplyKinds, type Notice } from '../../domain/agency/notice';
 import { listTimeLimits } from '../../domain/agency/timeLimits';
 import { getNumberParameter } from '../../domain/content/parameters';
 import { formatNumber } from '../../domain/text/formatNumber';
@@ -34,12 +34,13 @@ export const useTrackNotice = (notice: Notice) => {
     ];
   };
 
-  const listDeadlines = (replyKind: ReplyKind | null) =>
+  const listDeadlines = () =>
     listTimeLimits(notice, parameters, today)
       .filter(({ dueDate }) => dueDate >= today)
       .map(({ kind, dueDate }) => {
-        // A request for remission or instalments does not preserve the right to contest.
-        const isMetByReply = (kind !== 'appeal' && kind !== 'opposition') || kind === replyKind;
+        // The letter sent may ask for remission or instalments, which preserves no right to contest.
+        const isMetByReply =
+          (kind !== 'appeal' && kind !== 'opposition') || listReplyKinds(notice).length === 1;
         return {
           label: t(`limits.${kind}.label`),
           dueDate,
@@ -48,7 +49,7 @@ export const useTrackNotice = (notice: Notice) => {
         };
       });
 
-  return (replyKind: ReplyKind | null): { caseId: string; procedureId: string } => {
+  return (): { caseId: string; procedureId: string } => {
     if (!existingCase) {
       const amountText = notice.amount === null ? '' : formatNumber(notice.amount);
       saveAgencyCase(caseId, { notice, amountText, monthlyPaymentText: '', replies: {} });
@@ -61,7 +62,7 @@ export const useTrackNotice = (notice: Notice) => {
       claimId: caseId,
       steps: listSteps(),
       documents: t('procedure.documents').split('\n'),
-      deadlines: listDeadlines(replyKind),
+      deadlines: listDeadlines(),
     });
     return { caseId, procedureId };
   };

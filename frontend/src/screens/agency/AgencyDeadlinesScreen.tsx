@@ -32,11 +32,11 @@ const AgencyDeadlinesScreen = ({ navigation, route }: ScreenProps<'AgencyDeadlin
     .map(([, text]) => text);
 
   const openLetter = (kind: ReplyKind) => {
-    navigation.navigate('AgencyLetter', { ...trackNotice(kind), kind });
+    navigation.navigate('AgencyLetter', { ...trackNotice(), kind });
     showToast(t('deadlines.tracked'));
   };
   const openProcedure = () =>
-    navigation.navigate('ProcedureDetail', { procedureId: trackNotice(null).procedureId });
+    navigation.navigate('ProcedureDetail', { procedureId: trackNotice().procedureId });
 
   return (
     <Screen
