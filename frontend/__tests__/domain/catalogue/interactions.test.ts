@@ -65,6 +65,30 @@ describe('the monthly total', () => {
     expect(summary.monthlyTotal).toBe(776);
   });
 
+  it('adds the carer’s allowance to the RSA, which disregards it', () => {
+    const summary = summarizeAnswers({
+      situations: ['caregiving'],
+      housingStatus: 'hosted',
+      monthlyNetIncome: 0,
+      isCaredPersonRecognised: true,
+      caregivingDays: 22,
+    });
+
+    expect(summary.monthlyTotal).toBe(2039);
+  });
+
+  it('is the same whether or not an unpaid jobseeker ticks the job loss', () => {
+    const answers = {
+      ...JOB_LOSS,
+      housingStatus: 'tenant',
+      hasExhaustedUnemploymentBenefit: false,
+    };
+
+    const summary = summarizeAnswers({ ...answers, situations: [] });
+
+    expect(summary.monthlyTotal).toBe(summarizeAnswers(answers).monthlyTotal);
+  });
+
   it('omits a benefit that only has a maximum', () => {
     const summary = summarizeAnswers({
       situations: ['loss_of_autonomy'],
