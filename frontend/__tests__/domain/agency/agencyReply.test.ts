@@ -4,7 +4,7 @@ import {
   parseReceivedDate,
   REGIMES,
 } from '../../../src/domain/agency/notice';
-import { listTimeLimits } from '../../../src/domain/agency/timeLimits';
+import { findMaxInstalmentCount, listTimeLimits } from '../../../src/domain/agency/timeLimits';
 import { getReply, planInstalments, writeReply } from '../../../src/domain/agency/writeReply';
 import { buildTenant } from '../../support/followUp';
 import { loadRelease, TODAY } from '../../support/rulesets';
@@ -34,6 +34,7 @@ const listDueDates = notice =>
 describe('listTimeLimits', () => {
   it.each([
     ['family', 'overpayment', { rectification: '2027-01-20', appeal: '2027-02-28' }],
+    ['housing_aid', 'overpayment', { rectification: '2027-01-20', appeal: '2027-02-28' }],
     ['rsa', 'overpayment', { appeal: '2027-02-28' }],
     ['france_travail', 'overpayment', { response: '2027-01-31', appeal: '2027-02-28' }],
     ['crous', 'decision', { appeal: '2027-02-28' }],
@@ -60,10 +61,44 @@ describe('replies', () => {
   it.each([
     ['rsa', 'appeal', 'Président du conseil départemental'],
     ['rsa', 'remission', 'Commission de recours amiable de la Caf'],
+    ['housing_aid', 'appeal', 'Commission de recours amiable de la Caf'],
+    ['housing_aid', 'remission', 'Direction de la Caf'],
     ['crous', 'appeal', 'Recteur d’académie'],
     ['cpam', 'opposition', 'Greffe du tribunal'],
   ] as const)('addresses the %s %s to the body that decides', (regime, kind, expected) => {
     expect(getReply(buildCase({ regime }), kind).draft.recipient.name).toBe(expected);
+  });
+
+  it.each([
+    ['rsa', 'overpayment', 'appeal', 'L. 262-47'],
+    [
+      'rsa',
+      'overpayment',
+      'remission',
+      'suspend le recouvrement, en application de l’article L. 262-46',
+    ],
+    [
+      'activity_bonus',
+      'overpayment',
+      'appeal',
+      'suspend le recouvrement, en application de l’article L. 845-3',
+    ],
+    ['housing_aid', 'decision', 'appeal', 'R. 825-1'],
+    ['family', 'decision', 'appeal', 'revenir sur cette décision'],
+    ['family', 'overpayment', 'remission', 'sans renoncer à mon droit de contester'],
+    ['cpam', 'enforcement_order', 'opposition', 'R. 133-3'],
+    ['france_travail', 'overpayment', 'appeal', 'R. 5426-19'],
+    ['france_travail', 'enforcement_order', 'opposition', 'délivrée par France Travail'],
+  ] as const)('answers a %s %s by %s stating « %s »', (regime, kind, replyKind, text) => {
+    const { body } = writeReply(buildCase({ regime, kind }), replyKind, buildTenant());
+
+    expect(body).toContain(text);
+  });
+
+  it('limits the instalments of a housing aid debt', () => {
+    expect(findMaxInstalmentCount(buildNotice({ regime: 'housing_aid' }), parameters, TODAY)).toBe(
+      12
+    );
   });
 
   it('plans instalments that add up to the debt', () => {

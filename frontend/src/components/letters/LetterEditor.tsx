@@ -33,6 +33,8 @@ interface Props extends PropsWithChildren {
   fileName: string;
   recipientHint: string;
   referenceLabel: string;
+  /** Blocks the export while an input of `children` is missing. */
+  inputError?: string;
   /** What to do once the letter is written. */
   nextAction: { label: string; onPress: () => void };
 }
@@ -42,7 +44,7 @@ const MAX_ADDRESS_LENGTH = 300;
 
 /** A whole screen that completes, edits and exports any letter. `children` is shown first. */
 const LetterEditor = (props: Props) => {
-  const { content, draft, onChangeDraft, nextAction } = props;
+  const { content, draft, onChangeDraft, nextAction, inputError } = props;
   const { t } = useTranslation(['claims', 'common']);
   const { scrollRef, contentRef, targetRef, scrollToTarget } = useScrollToTarget();
   const [areErrorsShown, setAreErrorsShown] = useState(false);
@@ -60,18 +62,21 @@ const LetterEditor = (props: Props) => {
   const { status, exportLetter } = useLetterExport(letter, props.fileName);
   const missingFields = listMissingLetterFields(letter);
   const blockingField = missingFields[0] ?? (isEditOutdated(draft, content) ? 'body' : null);
+  const fieldTarget = blockingField === 'body' ? 'body' : 'parties';
+  const target = inputError ? 'input' : fieldTarget;
 
   const getError = (field: LetterField) =>
     areErrorsShown && missingFields.includes(field) ? t(`letter.missing.${field}`) : undefined;
 
   const handleExport = () => {
-    if (blockingField === null) return exportLetter();
+    if (blockingField === null && !inputError) return exportLetter();
     setAreErrorsShown(true);
     scrollToTarget();
   };
 
   const footer = (
     <>
+      {areErrorsShown && inputError && <Banner tone="danger" message={inputError} />}
       {status === 'failed' && (
         <Banner
           tone="danger"
@@ -92,9 +97,15 @@ const LetterEditor = (props: Props) => {
   return (
     <Screen title={props.title} footer={footer} scrollRef={scrollRef}>
       <View ref={contentRef} collapsable={false} style={styles.group}>
-        {props.children}
         <View
-          ref={blockingField === 'body' ? undefined : targetRef}
+          ref={target === 'input' ? targetRef : undefined}
+          collapsable={false}
+          style={styles.group}
+        >
+          {props.children}
+        </View>
+        <View
+          ref={target === 'parties' ? targetRef : undefined}
           collapsable={false}
           style={styles.group}
         >
@@ -130,7 +141,7 @@ const LetterEditor = (props: Props) => {
             onChangeText={text => onChangeDraft({ ...draft, reference: text })}
           />
         </View>
-        <View ref={blockingField === 'body' ? targetRef : undefined} collapsable={false}>
+        <View ref={target === 'body' ? targetRef : undefined} collapsable={false}>
           <LetterBodyField
             content={content}
             draft={draft}

@@ -28,7 +28,8 @@ const SOCIAL_SECURITY_LIMITS = createFundLimits(
 
 const LIMIT_PARAMETERS: Record<Regime, LimitParameters> = {
   rsa: createFundLimits('agency_rsa_appeal_months'),
-  housing_aid: createFundLimits('agency_housing_aid_appeal_months'),
+  // Code de la construction et de l'habitation R823-24 extends R133-9-2 to housing aid.
+  housing_aid: createFundLimits('agency_housing_aid_appeal_months', 'agency_rectification_days'),
   activity_bonus: createFundLimits('agency_activity_bonus_appeal_months'),
   family: SOCIAL_SECURITY_LIMITS,
   cpam: SOCIAL_SECURITY_LIMITS,
@@ -70,12 +71,12 @@ export const listTimeLimits = (
   return limits.sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate));
 };
 
-/** Returns null where the law sets no maximum. */
+/** R133-9-2 sets this maximum along with the rectification limit; elsewhere, returns null. */
 export const findMaxInstalmentCount = (
   { regime }: Notice,
   parameters: Parameters,
   today: string
 ): number | null =>
-  LIMIT_PARAMETERS[regime] === SOCIAL_SECURITY_LIMITS
+  LIMIT_PARAMETERS[regime].overpayment?.rectification
     ? getNumberParameter(parameters, 'agency_instalment_max_months', today)
     : null;

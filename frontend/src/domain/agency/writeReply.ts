@@ -5,80 +5,8 @@ import { getActiveProfile } from '../profile/resolveAnswers';
 import { formatDate } from '../text/formatDate';
 import { formatEuros, formatExactEuros } from '../text/formatNumber';
 import { parseAmount } from '../text/parseAmount';
-import type { AgencyCase, NoticeKind, Regime, Reply, ReplyKind } from './notice';
-
-interface RegimeWording {
-  benefit: string;
-  agency: string;
-  appealBody: string;
-  remissionBody: string;
-  appealName: string;
-  appealBasis?: string;
-  remissionBasis?: string;
-}
-
-const FUND_COMMISSION = 'Commission de recours amiable de la Caf';
-const FUND_WORDING = {
-  agency: 'Caisse d’allocations familiales',
-  appealBody: FUND_COMMISSION,
-  remissionBody: FUND_COMMISSION,
-  appealName: 'recours amiable',
-};
-
-const citeSocialSecurityCode = (article: string): string =>
-  `l’article ${article} du code de la sécurité sociale`;
-
-/** Recipients follow service-public.fr sheets F19778, F12006, F2882, F31592 and F12214. */
-const WORDING: Record<Regime, RegimeWording> = {
-  rsa: {
-    ...FUND_WORDING,
-    benefit: 'mon revenu de solidarité active',
-    appealBody: 'Président du conseil départemental',
-    appealName: 'recours administratif préalable',
-  },
-  housing_aid: {
-    ...FUND_WORDING,
-    benefit: 'mon aide au logement',
-    appealBody: FUND_WORDING.agency,
-    appealName: 'recours administratif préalable',
-  },
-  activity_bonus: {
-    ...FUND_WORDING,
-    benefit: 'ma prime d’activité',
-    appealBasis: citeSocialSecurityCode('L. 845-2'),
-    remissionBasis: citeSocialSecurityCode('L. 845-3'),
-  },
-  family: {
-    ...FUND_WORDING,
-    benefit: 'mes prestations',
-    appealBasis: citeSocialSecurityCode('R. 142-1'),
-    remissionBasis: citeSocialSecurityCode('L. 553-2'),
-  },
-  cpam: {
-    benefit: 'mes prestations d’assurance maladie',
-    agency: 'Caisse primaire d’assurance maladie',
-    appealBody: 'Commission de recours amiable de la CPAM',
-    remissionBody: 'Commission de recours amiable de la CPAM',
-    appealName: 'recours amiable',
-    appealBasis: citeSocialSecurityCode('R. 142-1'),
-    remissionBasis: citeSocialSecurityCode('L. 256-4'),
-  },
-  france_travail: {
-    benefit: 'mes droits auprès de France Travail',
-    agency: 'Agence France Travail',
-    appealBody: 'Direction de l’agence France Travail',
-    remissionBody: 'Agence France Travail',
-    appealName: 'recours gracieux',
-    remissionBasis: 'l’article L. 5426-8-3 du code du travail',
-  },
-  crous: {
-    benefit: 'ma bourse sur critères sociaux',
-    agency: 'Crous, service des bourses',
-    appealBody: 'Recteur d’académie',
-    remissionBody: 'Crous, service des bourses',
-    appealName: 'recours gracieux',
-  },
-};
+import type { AgencyCase, NoticeKind, Reply, ReplyKind } from './notice';
+import { WORDING } from './regimeWording';
 
 const NOTICE_NAMES: Record<NoticeKind, string> = {
   overpayment: 'notification de trop-perçu',
@@ -158,13 +86,26 @@ const describeInstalments = (agencyCase: AgencyCase): string => {
 
 const formatBasis = (basis?: string): string => (basis ? `, en application de ${basis}` : '');
 
+const describeSuspension = (basis?: string): string =>
+  basis ? `Ce courrier suspend le recouvrement${formatBasis(basis)}.` : '';
+
+/** An opposition (R133-3, R5426-22) or an appeal must state its grounds; an edited body may hold them. */
+export const isReasonMissing = ({ reason, draft }: Reply, kind: ReplyKind): boolean =>
+  (kind === 'appeal' || kind === 'opposition') && reason.trim() === '' && draft.edit === null;
+
 export const writeReply = (
   agencyCase: AgencyCase,
   kind: ReplyKind,
   profile: Profile
 ): LetterContent => {
   const { notice } = agencyCase;
-  const { appealName, appealBasis, remissionBasis } = WORDING[notice.regime];
+  const wording = WORDING[notice.regime];
+  const { appealName, remissionBasis } = wording;
+  const appealBasis =
+    notice.kind === 'overpayment'
+      ? (wording.overpaymentAppealBasis ?? wording.appealBasis)
+      : wording.appealBasis;
+  const suspension = notice.kind === 'decision' ? '' : describeSuspension(wording.suspensionBasis);
   const noticeName = NOTICE_NAMES[notice.kind];
   const opening = describeNotice(agencyCase);
   const reason = getReply(agencyCase, kind).reason.trim();
@@ -177,16 +118,19 @@ export const writeReply = (
         reason,
         'Je vous demande de réexaminer mon dossier et de me communiquer le détail des éléments retenus.',
         notice.kind === 'decision'
-          ? 'Je vous demande de rétablir mes droits et de me verser les sommes dues.'
+          ? 'Je vous demande de revenir sur cette décision et de me verser les sommes dues.'
           : 'Je vous demande d’annuler cette dette et de suspendre toute retenue pendant l’examen de mon recours. À défaut, et sans reconnaître la dette, j’en sollicite la remise.',
+        suspension,
         enclosures,
       ]);
     case 'remission':
       return composeLetter('demande de remise de dette', [
-        `${opening} Mes ressources ne me permettent pas de rembourser cette dette.`,
+        `${opening} Mes ressources ne me permettent pas de rembourser cette somme.`,
         describeBudget(profile),
         reason,
         `Étant de bonne foi, je sollicite une remise totale ou, à défaut, partielle${formatBasis(remissionBasis)}. Je vous demande de suspendre les retenues pendant l’examen de ma demande.`,
+        suspension,
+        'Je présente cette demande sans renoncer à mon droit de contester la somme réclamée.',
         enclosures,
       ]);
     case 'instalments':
@@ -199,7 +143,7 @@ export const writeReply = (
       ]);
     case 'opposition':
       return composeLetter('opposition à contrainte', [
-        `${opening} Je forme opposition à cette contrainte, dont je conteste le bien-fondé et le montant.`,
+        `${opening} Je conteste le bien-fondé et le montant de cette contrainte, délivrée par ${wording.creditor}. J’y forme opposition${formatBasis(wording.oppositionBasis)}.`,
         reason,
         'Je demande au tribunal de l’annuler, et à l’organisme de justifier le calcul des sommes réclamées.',
         enclosures,

@@ -7,7 +7,7 @@ import Screen from '../../components/common/Screen';
 import TextField from '../../components/common/TextField';
 import LetterEditor from '../../components/letters/LetterEditor';
 import type { Reply } from '../../domain/agency/notice';
-import { getReply, writeReply } from '../../domain/agency/writeReply';
+import { getReply, isReasonMissing, writeReply } from '../../domain/agency/writeReply';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { saveAgencyCase, useAgencyCase } from '../../stores/followUpStore';
@@ -46,6 +46,7 @@ const AgencyLetterScreen = ({ navigation, route }: ScreenProps<'AgencyLetter'>) 
       fileName={`${t(`letters.${kind}.fileName`)}-${today}.pdf`}
       recipientHint={t('letter.recipientHint')}
       referenceLabel={t('letter.reference')}
+      inputError={isReasonMissing(reply, kind) ? t('letter.reasonMissing') : undefined}
       nextAction={{
         label: t('letter.openProcedure'),
         onPress: () => navigation.navigate('ProcedureDetail', { procedureId }, { pop: true }),
