@@ -108,7 +108,7 @@ export const planEscalation = (
 
   /** A suggested date never falls after a legal limit of its step or of a later one. */
   const getDueDate = (stage: Stage): string => {
-    const stepIds = stages.slice(stages.indexOf(stage)).map(({ id }) => id);
+    const stepIds: string[] = stages.slice(stages.indexOf(stage)).map(({ id }) => id);
     return timeLimits
       .filter(({ key }) => stepIds.includes(TIME_LIMIT_SETTINGS[key].stepId))
       .reduce((date, limit) => (limit.date < date ? limit.date : date), stage.date);
