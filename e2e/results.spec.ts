@@ -77,3 +77,11 @@ test('a ticked document is still ticked after a restart', async ({ page }) => {
 
   await expect(page.getByRole('checkbox').first()).toBeChecked();
 });
+
+test('a job loss leads to the end-of-contract bonus', async ({ page }) => {
+  await openResultsOf(page, { ...TENANT, situations: ['job_loss'] });
+
+  await pressButton(page, /^Votre prime de fin de contrat/);
+
+  await expect(page.getByRole('textbox', { name: 'Total brut du contrat' })).toBeVisible();
+});

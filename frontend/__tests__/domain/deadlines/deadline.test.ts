@@ -2,8 +2,10 @@ import { toggleDeadline } from '../../../src/domain/deadlines/deadline';
 import {
   planDatedDeadlines,
   planEventDeadline,
+  planProfileDeadlines,
 } from '../../../src/domain/deadlines/planTemplateDeadline';
 import { readDeadlineForm } from '../../../src/domain/deadlines/readDeadlineForm';
+import { EMPTY_PROFILE } from '../../../src/domain/profile/registry';
 import { createDeadline, QUARTERLY } from './deadlineFactories';
 
 const TODAY = '2027-01-10';
@@ -49,6 +51,33 @@ describe('deadline templates', () => {
     expect(planDatedDeadlines([{ ...TEMPLATE, kind: 'yearly', month, day }], TODAY)).toMatchObject([
       { dueDate, recurrence: { everyMonths: 12 } },
     ]);
+  });
+
+  it.each([
+    ['2027-01-31', '2027-01-31'],
+    ['2028-02-01', '2028-02-29'],
+    ['2027-12-15', '2027-12-31'],
+  ])('plans the end of the month of %s on %s', (today, dueDate) => {
+    expect(planDatedDeadlines([{ ...TEMPLATE, kind: 'month_end' }], today)).toMatchObject([
+      { dueDate },
+    ]);
+  });
+
+  it.each([
+    ['takes the event date from the profile', ['job_loss'], ['2027-12-31']],
+    ['ignores the date of a situation that was unticked', [], []],
+  ])('%s', (_, situations, expectedDates) => {
+    const template = { ...EVENT_TEMPLATE, eventField: 'jobLossDate', offset: { months: 12 } };
+    const profile = {
+      ...EMPTY_PROFILE,
+      employment: 'employed',
+      situations,
+      jobLossDate: '2026-12-31',
+    };
+
+    const plans = planProfileDeadlines([template], profile, TODAY);
+
+    expect(plans.map(({ dueDate }) => dueDate)).toEqual(expectedDates);
   });
 
   it('plans a deadline before its event', () => {

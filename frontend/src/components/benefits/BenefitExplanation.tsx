@@ -13,6 +13,7 @@ import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';
 import ValueRow from '../common/ValueRow';
 import AssumptionRow from './AssumptionRow';
+import BenefitNotes from './BenefitNotes';
 
 interface Props {
   code: string;
@@ -84,15 +85,7 @@ const BenefitExplanation = ({ code, onAsk }: Props) => {
           </RowGroup>
         </Section>
       )}
-      {notes.length > 0 && (
-        <Section title={t('detail.notes')}>
-          <Card>
-            {notes.map(note => (
-              <IconLine key={note} isCaption icon="info" text={note} />
-            ))}
-          </Card>
-        </Section>
-      )}
+      {notes.length > 0 && <BenefitNotes notes={notes} />}
     </>
   );
 };

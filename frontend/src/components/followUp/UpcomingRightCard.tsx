@@ -9,6 +9,7 @@ import { useStartProcedure } from '../../hooks/tracker/useStartProcedure';
 import { useServices } from '../../hooks/useServices';
 import { dismissUpcomingRight } from '../../stores/followUpStore';
 import { addDeadline, useProcedureStore } from '../../stores/procedureStore';
+import { useProfile } from '../../stores/profileStore';
 import { spacing } from '../../styles/tokens';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -23,6 +24,7 @@ interface Props {
 const UpcomingRightCard = ({ right: { code, date, cause }, benefit }: Props) => {
   const { t } = useTranslation('followUp');
   const services = useServices();
+  const profile = useProfile();
   const openProcedure = useStartProcedure();
   const procedure = useProcedureStore(({ procedures }) =>
     findPlannedProcedure(procedures, { benefitCode: code })
@@ -31,7 +33,7 @@ const UpcomingRightCard = ({ right: { code, date, cause }, benefit }: Props) => 
   const createReminder = () => {
     const deadline = { label: t('upcoming.deadline'), dueDate: date };
     // The benefit's own deadlines are those that follow the opening of the right.
-    const plan = planBenefitProcedure(code, benefit, date);
+    const plan = planBenefitProcedure(code, benefit, profile, date);
     if (procedure) addDeadline(services, procedure.id, deadline);
     openProcedure({ ...plan, deadlines: [deadline, ...(plan.deadlines ?? [])] });
     dismissUpcomingRight(code);

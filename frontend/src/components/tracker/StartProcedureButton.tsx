@@ -5,6 +5,7 @@ import { findPlannedProcedure, planBenefitProcedure } from '../../domain/procedu
 import { useStartProcedure } from '../../hooks/tracker/useStartProcedure';
 import { useToday } from '../../hooks/useToday';
 import { useProcedureStore } from '../../stores/procedureStore';
+import { useProfile } from '../../stores/profileStore';
 import Button from '../common/Button';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 /** Starts the procedure of a benefit with its deadlines, or opens it once it exists. */
 const StartProcedureButton = ({ benefitCode, benefit }: Props) => {
   const { t } = useTranslation('tracker');
+  const profile = useProfile();
   const today = useToday();
   const openProcedure = useStartProcedure();
   const isStarted = useProcedureStore(
@@ -24,7 +26,7 @@ const StartProcedureButton = ({ benefitCode, benefit }: Props) => {
   return (
     <Button
       label={t(isStarted ? 'open' : 'start')}
-      onPress={() => openProcedure(planBenefitProcedure(benefitCode, benefit, today))}
+      onPress={() => openProcedure(planBenefitProcedure(benefitCode, benefit, profile, today))}
     />
   );
 };

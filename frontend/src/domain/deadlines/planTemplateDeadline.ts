@@ -1,5 +1,7 @@
 import { addToDate } from '../calendar';
 import type { DeadlineTemplate } from '../content/deadlineTemplateSchema';
+import type { Profile } from '../profile/registry';
+import { getActiveProfile } from '../profile/resolveAnswers';
 import type { DeadlinePlan, Recurrence } from './deadline';
 import { findOccurrenceFrom } from './recurrence';
 
@@ -31,12 +33,30 @@ export const planEventDeadline = (
   return { label: template.label, sourceKey: template.id, dueDate, recurrence };
 };
 
+/** Plans the deadlines whose event date is already in `profile`, overdue ones included. */
+export const planProfileDeadlines = (
+  templates: DeadlineTemplate[],
+  profile: Profile,
+  today: string
+): DeadlinePlan[] => {
+  const activeProfile = getActiveProfile(profile);
+  return templates.flatMap(template => {
+    if (template.kind !== 'after_event' || template.eventField === undefined) return [];
+    const eventDate = activeProfile[template.eventField];
+    return typeof eventDate === 'string' ? [planEventDeadline(template, eventDate, today)] : [];
+  });
+};
+
 /** Plans the deadlines that need no date from the user, without those that have passed. */
 export const planDatedDeadlines = (templates: DeadlineTemplate[], today: string): DeadlinePlan[] =>
   templates.flatMap(template => {
     if (template.kind === 'after_event') return [];
     if (template.kind === 'fixed') {
       return template.date < today ? [] : [planOneOff(template, template.date)];
+    }
+    if (template.kind === 'month_end') {
+      const dueDate = addToDate(`${today.slice(0, 7)}-01`, { months: 1, days: -1 });
+      return [{ label: template.label, sourceKey: template.id, dueDate }];
     }
     const dayInJanuary = `${YEARLY_START_YEAR}-01-${String(template.day).padStart(2, '0')}`;
     const startDate = addToDate(dayInJanuary, { months: template.month - 1 });

@@ -3,7 +3,12 @@ import { z } from 'zod';
 import type { Benefit } from '../content/benefitSchema';
 import type { DeadlineTemplate } from '../content/deadlineTemplateSchema';
 import type { Deadline, DeadlinePlan } from '../deadlines/deadline';
-import { type EventTemplate, planDatedDeadlines } from '../deadlines/planTemplateDeadline';
+import {
+  type EventTemplate,
+  planDatedDeadlines,
+  planProfileDeadlines,
+} from '../deadlines/planTemplateDeadline';
+import type { Profile } from '../profile/registry';
 
 export const PROCEDURE_STATES = ['todo', 'in_progress', 'done', 'abandoned'] as const;
 export const MAX_NOTES_LENGTH = 5_000;
@@ -66,13 +71,17 @@ export const buildProcedure = (
 export const planBenefitProcedure = (
   benefitCode: string,
   benefit: Benefit,
+  profile: Profile,
   today: string
 ): ProcedurePlan => ({
   title: benefit.title,
   benefitCode,
   steps: benefit.procedureSteps.map((step, index) => ({ ...step, id: `step_${index}` })),
   documents: benefit.documents,
-  deadlines: planDatedDeadlines(benefit.deadlines, today),
+  deadlines: [
+    ...planDatedDeadlines(benefit.deadlines, today),
+    ...planProfileDeadlines(benefit.deadlines, profile, today),
+  ],
 });
 
 /** Lists the templates that need an event date and that the user has neither added nor declined. */

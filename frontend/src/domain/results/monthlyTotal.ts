@@ -1,4 +1,5 @@
 import type { BenefitResult } from '../rules/evaluateBenefits';
+import { formatWholeEuros } from '../text/formatNumber';
 import type { ResultRow } from './resultRow';
 
 /** Explains why the total is lower than the sum of its rows. */
@@ -72,7 +73,7 @@ export const computeMonthlyTotal = (
       if (reduction === 0 || !cause.benefit.reduces?.includes(row.code)) continue;
       remainingAmount -= reduction;
       countedAmounts.set(row, countedAmount - reduction);
-      const message = `«\u00a0${cause.benefit.title}\u00a0» fait baisser «\u00a0${row.benefit.title}\u00a0». Le total en tient compte.`;
+      const message = `«\u00a0${cause.benefit.title}\u00a0» fait baisser «\u00a0${row.benefit.title}\u00a0» de ${formatWholeEuros(reduction)}. Le total en tient compte.`;
       addAdjustment(row, cause, reduction, message);
     }
   }

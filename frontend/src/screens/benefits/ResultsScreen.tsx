@@ -4,6 +4,7 @@ import BenefitList from '../../components/benefits/BenefitList';
 import MaybeSection from '../../components/benefits/MaybeSection';
 import RefusedBenefitList from '../../components/benefits/RefusedBenefitList';
 import TotalCard from '../../components/benefits/TotalCard';
+import RelatedClaimRow from '../../components/claims/RelatedClaimRow';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Collapsible from '../../components/common/Collapsible';
@@ -14,17 +15,20 @@ import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import WhatIfRow from '../../components/followUp/WhatIfRow';
 import SummaryPdfRow from '../../components/summary/SummaryPdfRow';
+import { listRelatedClaimTypes } from '../../domain/results/relatedClaims';
 import { formatDate } from '../../domain/text/formatDate';
 import { useResultSummary } from '../../hooks/benefits/useResultSummary';
 import { useQuestionSheet } from '../../hooks/profile/useQuestionSheet';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRelease } from '../../stores/contentStore';
+import { useProfile } from '../../stores/profileStore';
 
 const CLAIMABLE_GROUPS = ['monthly', 'monthlyUncounted', 'yearly', 'oneOff', 'inKind'] as const;
 
 const ResultsScreen = ({ navigation }: ScreenProps<'Results'>) => {
   const { t } = useTranslation('benefits');
   const { rulesetDate } = useRelease();
+  const profile = useProfile();
   const summary = useResultSummary();
   const { askQuestions, questionSheet } = useQuestionSheet();
   const { groups, claimableCount, totalAdjustments } = summary;
@@ -88,6 +92,9 @@ const ResultsScreen = ({ navigation }: ScreenProps<'Results'>) => {
       )}
       <Section title={t('results.tools')}>
         <RowGroup>
+          {listRelatedClaimTypes(profile).map(type => (
+            <RelatedClaimRow key={type} type={type} />
+          ))}
           <WhatIfRow />
           <SummaryPdfRow />
         </RowGroup>

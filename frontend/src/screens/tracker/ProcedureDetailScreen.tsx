@@ -7,6 +7,7 @@ import AgencyLetterSection from '../../components/agency/AgencyLetterSection';
 import ClaimProcedureSteps from '../../components/claims/ClaimProcedureSteps';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
+import ExternalLink from '../../components/common/ExternalLink';
 import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
@@ -28,7 +29,7 @@ import { updateProcedure, useProcedureStore } from '../../stores/procedureStore'
 
 const ProcedureDetailScreen = ({ navigation, route }: ScreenProps<'ProcedureDetail'>) => {
   const { procedureId } = route.params;
-  const { t } = useTranslation('tracker');
+  const { t } = useTranslation(['tracker', 'benefits']);
   const services = useServices();
   const { benefits } = useRelease();
   const procedure = useProcedureStore(state =>
@@ -88,6 +89,7 @@ const ProcedureDetailScreen = ({ navigation, route }: ScreenProps<'ProcedureDeta
             caption={t('benefit.caption')}
             onPress={() => navigation.navigate('BenefitDetail', { code: benefitCode })}
           />
+          <ExternalLink url={benefit.officialUrl} caption={t('benefits:detail.claimSite')} />
         </RowGroup>
       )}
       <DocumentChecklist
