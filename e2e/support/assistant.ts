@@ -10,7 +10,7 @@ export const VAGUE_QUESTION = 'aide pour mon enfant';
 export const UNRELATED_QUESTION = 'Quelle est la recette de la tarte aux pommes ?';
 
 /** A server that has just started may still be training its classifier. */
-const waitForClassifier = page =>
+export const waitForClassifier = page =>
   page.request.post(`${API_URL}/assistant/topics`, {
     headers: { 'X-Installation-Id': randomUUID() },
     data: { id: randomUUID(), text: UNRELATED_QUESTION },

@@ -16,8 +16,8 @@ export const serveTemplate = (page, bytes) =>
 
 export const disconnectTemplate = page => page.route(TEMPLATE_URL, route => route.abort());
 
-/** Opens social housing, in a release that pins the map of its form to the hash of `bytes`. */
-export const openBenefitWithTemplate = async (page, bytes, answers) => {
+/** Serves `bytes`, and a release that pins the map of the social housing form to their hash. */
+export const publishTemplate = async (page, bytes) => {
   const release = structuredClone(bundledRelease);
   release.rulesetVersion = 'fixture';
   release.publishedAt = '2099-01-01T00:00:00Z';
@@ -25,7 +25,10 @@ export const openBenefitWithTemplate = async (page, bytes, answers) => {
   release.forms[FORM_ID].cerfaNumber = 'de test';
   await page.route('**/content?*', route => route.fulfill({ json: release }));
   await serveTemplate(page, bytes);
+};
 
+export const openBenefitWithTemplate = async (page, bytes, answers) => {
+  await publishTemplate(page, bytes);
   const profile = { ...TENANT, situations: ['social_housing_search'], ...answers };
   await openApp(page, { stores: createProfileStores(profile) });
   await openResults(page);
