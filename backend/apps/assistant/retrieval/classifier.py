@@ -10,8 +10,8 @@ from apps.assistant.retrieval.training_set import collect_examples, collect_syno
 from apps.content.selectors import AssistantContent
 
 # Fitted by `python -m dev.calibrate_assistant`, in the order of the fields of Signals.
-SHEET_WEIGHTS = np.array([3.77, 0.6])
-COVERAGE_WEIGHTS = np.array([13.32, 0.93, -4.01, -2.24])
+SHEET_WEIGHTS = np.array([3.9, 0.6])
+COVERAGE_WEIGHTS = np.array([11.6, 0.98, -3.57, -2.26])
 
 
 @dataclass(frozen=True)
