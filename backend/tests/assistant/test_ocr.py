@@ -4,9 +4,10 @@ import numpy as np
 import pytest
 from PIL import ExifTags, Image, ImageDraw, ImageFont, ImageOps
 
-from apps.assistant.errors import PhotoUnreadableError
+from apps.assistant.errors import PhotoTooLargeError, PhotoUnreadableError
 from apps.assistant.letters.ocr import recognize_text
 from apps.assistant.letters.photo import decode_photo
+from tests.assistant.factories import encode_image
 
 TEXT = (
     "Vous devez rembourser cette somme\navant la date limite du courrier.\nMontant total : 412,50"
@@ -57,3 +58,12 @@ def test_decoding_applies_then_removes_the_exif_orientation():
     photo = decode_photo(BytesIO(stream.getvalue()), stream.tell())
 
     assert (photo.size, photo.info) == ((500, 1000), {})
+
+
+def test_header_that_announces_a_huge_image_is_refused():
+    content = bytearray(encode_image())
+    size_offset = content.index(b"\xff\xc0") + 5
+    content[size_offset : size_offset + 4] = (60_000).to_bytes(2) * 2
+
+    with pytest.raises(PhotoTooLargeError):
+        decode_photo(BytesIO(content), len(content))

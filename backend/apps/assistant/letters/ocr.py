@@ -49,7 +49,7 @@ def _recognize_page(photo: Image.Image) -> str:
     page = prepare_page(photo)
     if page is None:
         raise PhotoUnreadableError("photo has no lines of text")
-    # Tesseract's own orientation detection misjudges blurred pages, so both are read.
+    # prepare_page can misjudge a short text, and Tesseract's own detection a blurred one.
     for angle in (0, 180):
         words = _run_tesseract(page.rotate(angle), max(expires_at - time.monotonic(), 0.001))
         if _is_legible(words):

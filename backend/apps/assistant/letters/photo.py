@@ -1,7 +1,6 @@
 from typing import IO
 
 from PIL import Image, ImageOps
-from PIL.JpegImagePlugin import JpegImageFile
 
 from apps.assistant.errors import PhotoNotJpegError, PhotoTooLargeError, PhotoUnreadableError
 
@@ -15,9 +14,10 @@ def decode_photo(photo_file: IO[bytes], byte_count: int) -> Image.Image:
     if byte_count > MAX_PHOTO_BYTES:
         raise PhotoTooLargeError(f"photo has {byte_count} bytes; the limit is {MAX_PHOTO_BYTES}")
     try:
-        # Reads the header only. Image.open would apply Pillow's own, higher, size limit first.
-        image = JpegImageFile(photo_file)
-    except (SyntaxError, OSError) as error:
+        image = Image.open(photo_file, formats=["JPEG"])  # Reads the header only.
+    except Image.DecompressionBombError as error:
+        raise PhotoTooLargeError(f"photo exceeds {MAX_PHOTO_PIXELS} pixels") from error
+    except OSError as error:
         raise PhotoNotJpegError from error
 
     dimensions = f"photo is {image.width} x {image.height} pixels"
@@ -27,7 +27,8 @@ def decode_photo(photo_file: IO[bytes], byte_count: int) -> Image.Image:
         raise PhotoUnreadableError(f"{dimensions}; the minimum side is {MIN_PHOTO_SIDE_PIXELS}")
     try:
         photo = ImageOps.exif_transpose(image).convert("L")
-    except OSError as error:
+    except Exception as error:
+        # Pillow has no common exception class for corrupt pixel data and corrupt EXIF tags.
         raise PhotoUnreadableError("photo is a truncated or corrupt JPEG file") from error
     photo.info.clear()
     return photo

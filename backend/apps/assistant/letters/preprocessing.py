@@ -17,11 +17,12 @@ INK_MARGIN_PIXELS = 14
 MIN_INK_PIXEL_COUNT = 500
 MAX_INK_SAMPLE_SIZE = 40_000
 MIN_LINE_SHARPNESS_RATIO = 2.5
+ORIENTATION_STRIP_COUNT = 8
 SKEW_ANGLES_DEGREES = np.arange(-15, 15.01, 0.25)
 
 
 def prepare_page(photo: Image.Image) -> Image.Image | None:
-    """Return the text area upright or upside down, or None when `photo` has no text lines."""
+    """Return the text area, most often upright, or None when `photo` has no text lines."""
     page = ImageOps.contain(photo, (OCR_LONG_SIDE_PIXELS, OCR_LONG_SIDE_PIXELS))
     if _has_light_text(page):
         page = ImageOps.invert(page)
@@ -36,7 +37,15 @@ def prepare_page(photo: Image.Image) -> Image.Image | None:
     strokes = Image.fromarray((255 * darkness * is_near_ink).astype(np.uint8))
     strokes = strokes.filter(ImageFilter.UnsharpMask(radius=2, percent=200, threshold=0))
     level = strokes.rotate(angle, Image.Resampling.BICUBIC, expand=True)
-    return ImageOps.invert(ImageOps.expand(level.crop(level.getbbox()), MAX_STROKE_WIDTH_PIXELS))
+    text_area = ImageOps.expand(level.crop(level.getbbox()), MAX_STROKE_WIDTH_PIXELS)
+    return ImageOps.invert(text_area.rotate(180) if _is_upside_down(text_area) else text_area)
+
+
+def _is_upside_down(strokes: Image.Image) -> bool:
+    """Ink ends more abruptly at a line's baseline than it starts at the top of its letters."""
+    strips = np.array_split(np.asarray(strokes, np.float32), ORIENTATION_STRIP_COUNT, axis=1)
+    profiles = np.stack([strip.sum(axis=1) for strip in strips], axis=1)
+    return bool(np.sum((profiles[3:] - profiles[:-3]) ** 3) > 0)
 
 
 def _has_light_text(page: Image.Image) -> bool:

@@ -4,6 +4,7 @@ import math
 import re
 from collections import Counter
 from dataclasses import dataclass
+from functools import lru_cache
 
 from apps.assistant.retrieval.tokenizer import Tokenizer, split_words, stem_word
 
@@ -64,11 +65,9 @@ def count_subject_stems(text: str, tokenizer: Tokenizer) -> Counter[str]:
 
 
 def match_passage(body: str, question: str, tokenizer: Tokenizer) -> PassageMatch:
-    passages = split_passages(body)
+    passages, texts, headings = _analyze_body(body, tokenizer)
     stems = set(count_subject_stems(question, tokenizer))
     intents = _detect_intents(question)
-    texts = [count_subject_stems(passage.markdown, tokenizer) for passage in passages]
-    headings = [count_subject_stems(passage.heading, tokenizer) for passage in passages]
 
     heading_scores = [
         HEADING_WEIGHT * score + INTENT_WEIGHT * len(intents & _detect_intents(passage.heading))
@@ -86,6 +85,19 @@ def match_passage(body: str, question: str, tokenizer: Tokenizer) -> PassageMatc
         markdown=passages[best_index].markdown if scores[best_index] > 0 else None,
         is_heading_match=heading_scores[best_index] > 0,
         matched_share=len(matched_stems) / len(stems) if stems else 1,
+    )
+
+
+@lru_cache(maxsize=500)
+def _analyze_body(
+    body: str, tokenizer: Tokenizer
+) -> tuple[list[Passage], list[Counter[str]], list[Counter[str]]]:
+    """Return the passages of `body`, the stems of each and the stems of each heading."""
+    passages = split_passages(body)
+    return (
+        passages,
+        [count_subject_stems(passage.markdown, tokenizer) for passage in passages],
+        [count_subject_stems(passage.heading, tokenizer) for passage in passages],
     )
 
 

@@ -1,5 +1,6 @@
 """Linear models that score a list of terms against every label of a training set."""
 
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import partial
@@ -121,9 +122,30 @@ class TfidfScorer:
         ).fit(vectors, np.array(labels) < sheet_count)
 
     def score_terms(self, terms: Terms) -> TfidfScores:
-        vector = normalize(self._vectorizer.transform([terms]))
+        indices, values = self._vectorize_terms(terms)
         return TfidfScores(
-            margins=(vector @ self._svm_weights)[0] + self._svm_intercepts,
-            best_similarity=float((vector @ self._centroids).max()),
-            scope_logit=float(self._scope_model.decision_function(vector)[0]),
+            margins=values @ self._svm_weights[indices] + self._svm_intercepts,
+            best_similarity=float((values @ self._centroids[indices]).max()),
+            scope_logit=float(
+                values @ self._scope_model.coef_[0, indices] + self._scope_model.intercept_[0]
+            ),
         )
+
+    def _vectorize_terms(self, terms: Terms) -> tuple[list[int], Scores]:
+        """Return the non-zero features. transform() would spend 5 ms validating its input."""
+        indices: list[int] = []
+        blocks = []
+        offset = 0
+        for name, vectorizer in self._vectorizer.transformer_list:
+            vocabulary = vectorizer.vocabulary_
+            features = vectorizer.analyzer(terms)
+            counts = Counter(vocabulary[feature] for feature in features if feature in vocabulary)
+            values = (1 + np.log(list(counts.values()))) * vectorizer.idf_[list(counts)]
+            blocks.append(FEATURE_WEIGHTS[name] * _scale_to_unit_length(values))
+            indices += [offset + index for index in counts]
+            offset += len(vocabulary)
+        return indices, _scale_to_unit_length(np.concatenate(blocks))
+
+
+def _scale_to_unit_length(values: Scores) -> Scores:
+    return values / (float(np.linalg.norm(values)) or 1)
