@@ -149,3 +149,15 @@ it('leaves no question in storage after all data is deleted', async () => {
 
   expect([...services.storage.values.values()].join()).not.toContain('MARKER');
 });
+
+it('discards a reply that arrives after all data was deleted', async () => {
+  const services = await createServices();
+  services.assistant.createTopic.mockImplementationOnce(async () => {
+    await deleteAllData(services);
+    return { reply: NO_SHEET, isCreated: false };
+  });
+
+  await sendText(services, null, 'RSA');
+
+  expect(useTopicStore.getState().topics).toEqual([]);
+});

@@ -12,6 +12,7 @@ import {
   useEntitlementStore,
 } from './entitlementStore';
 import { findTopic, saveTopic } from './topicStore';
+import { getErasureCount } from './userStores';
 
 type AssistantServices = Pick<Services, 'assistant' | 'clock' | 'entitlements' | 'ids'>;
 
@@ -86,16 +87,19 @@ const saveExchange = (
 /**
  * Sends the draft of `topicId` and resolves to the id of the topic that holds the reply.
  * With `isNewTopic`, the draft opens a new topic instead. A failure keeps the draft.
+ * Resolves to null, and saves nothing, if the user deleted all data during the request.
  */
 export const sendDraft = async (
   services: AssistantServices,
   topicId: string | null,
   { photo, isNewTopic = false }: { photo?: Photo; isNewTopic?: boolean } = {}
-): Promise<string> => {
+): Promise<string | null> => {
   const { text, isDictated } = getDraft(topicId);
   const message = { text: text.trim(), photo };
   const targetId = isNewTopic ? null : topicId;
+  const erasureCount = getErasureCount();
   const { reply, serverId } = await deliverMessage(services, targetId, topicId, message);
+  if (getErasureCount() !== erasureCount) return null;
 
   const textKind = isDictated ? 'voice' : 'text';
   const savedId = saveExchange(services, targetId, serverId, {

@@ -54,7 +54,13 @@ export const archiveUnreadableStores = async (storage: KeyValueStorage): Promise
   await Promise.all((await listUnreadableStores(storage)).map(archiveStore));
 };
 
+let erasureCount = 0;
+
+/** Lets a request detect an erasure that happened while it was pending. */
+export const getErasureCount = (): number => erasureCount;
+
 export const clearUserStores = async (storage: KeyValueStorage): Promise<void> => {
+  erasureCount++;
   await Promise.all(ERASABLE_STORES.map(store => store.clear(storage)));
   await Promise.all(ALL_STORES.map(store => storage.removeItem(getArchiveKey(store))));
 };

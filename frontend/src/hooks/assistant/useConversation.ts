@@ -69,7 +69,7 @@ export const useConversation = (topicId: string | null): Conversation => {
       runWithinQuota(async () => {
         const savedId = await sendDraft(services, topicId, options);
         onSent?.();
-        if (savedId !== topicId && navigation.isFocused()) {
+        if (savedId !== null && savedId !== topicId && navigation.isFocused()) {
           navigation.navigate('Topic', { topicId: savedId });
         }
       });
