@@ -70,7 +70,7 @@ test('a benefit starts one procedure, which proposes its recurring deadline', as
 
   await pressButton(page, 'Commencer la démarche');
   await pressButton(page, 'Indiquer la date');
-  await getField(page, 'Premier jour du mois').fill('01/01/2027');
+  await getField(page, 'Date de votre demande').fill('08/01/2027');
   await pressButton(page, 'Ajouter l’échéance');
   await pressButton(page, 'Retour');
   await pressButton(page, 'Voir ma démarche');

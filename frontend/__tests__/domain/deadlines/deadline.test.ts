@@ -80,6 +80,12 @@ describe('deadline templates', () => {
     expect(plans.map(({ dueDate }) => dueDate)).toEqual(expectedDates);
   });
 
+  it('counts from the start of the month, whatever the day of the event', () => {
+    const template = { ...EVENT_TEMPLATE, isFromMonthStart: true, offset: { months: 3, days: 24 } };
+
+    expect(planEventDeadline(template, '2027-01-12', TODAY).dueDate).toBe('2027-04-25');
+  });
+
   it('plans a deadline before its event', () => {
     const template = { ...EVENT_TEMPLATE, offset: { months: -2 } };
 

@@ -26,6 +26,8 @@ export const deadlineTemplateSchema = z.discriminatedUnion('kind', [
     eventLabel: textSchema,
     /** The profile field that holds this date, so that it is not asked twice. */
     eventField: z.enum(DATE_FIELD_NAMES).optional(),
+    /** Counts `offset` from the first day of the event's month. */
+    isFromMonthStart: z.boolean().optional(),
     /** Negative for a deadline that precedes the event. */
     offset: z.object({ months: z.int().optional(), days: z.int().optional() }),
     repeatEveryMonths: z.int().positive().optional(),

@@ -12,6 +12,8 @@ const ONE_OFF_REMIND_DAYS_BEFORE = 14;
 /** A leap year, so that a yearly deadline can fall on 29 February. */
 const YEARLY_START_YEAR = 2000;
 
+const getMonthStart = (isoDate: string): string => `${isoDate.slice(0, 7)}-01`;
+
 const planOneOff = (template: DeadlineTemplate, dueDate: string): DeadlinePlan => ({
   label: template.label,
   sourceKey: template.id,
@@ -25,7 +27,8 @@ export const planEventDeadline = (
   eventDate: string,
   today: string
 ): DeadlinePlan => {
-  const startDate = addToDate(eventDate, template.offset);
+  const originDate = template.isFromMonthStart ? getMonthStart(eventDate) : eventDate;
+  const startDate = addToDate(originDate, template.offset);
   if (template.repeatEveryMonths === undefined) return planOneOff(template, startDate);
 
   const recurrence = { startDate, everyMonths: template.repeatEveryMonths };
@@ -55,7 +58,7 @@ export const planDatedDeadlines = (templates: DeadlineTemplate[], today: string)
       return template.date < today ? [] : [planOneOff(template, template.date)];
     }
     if (template.kind === 'month_end') {
-      const dueDate = addToDate(`${today.slice(0, 7)}-01`, { months: 1, days: -1 });
+      const dueDate = addToDate(getMonthStart(today), { months: 1, days: -1 });
       return [{ label: template.label, sourceKey: template.id, dueDate }];
     }
     const dayInJanuary = `${YEARLY_START_YEAR}-01-${String(template.day).padStart(2, '0')}`;
