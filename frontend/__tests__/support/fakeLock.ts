@@ -1,3 +1,4 @@
 export const createFakeLock = (result = 'success') => ({
   authenticate: jest.fn(async () => result),
+  isPausedBySystemScreen: jest.fn(() => false),
 });

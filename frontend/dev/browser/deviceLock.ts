@@ -7,4 +7,5 @@ export const createBrowserLock = (): DeviceLockService => ({
     recordEvent('authenticationPrompts');
     return readSetting<AuthenticationResult>('authenticationResult', 'success');
   },
+  isPausedBySystemScreen: () => false,
 });

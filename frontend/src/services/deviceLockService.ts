@@ -4,4 +4,6 @@ export type AuthenticationResult = 'success' | 'cancelled' | 'failed' | 'unsecur
 export interface DeviceLockService {
   /** Shows the system's biometric or passcode prompt. Never rejects. */
   authenticate(promptMessage: string): Promise<AuthenticationResult>;
+  /** True while a screen that the app opened, such as the camera, keeps it in the background. */
+  isPausedBySystemScreen(): boolean;
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DateTime } from 'luxon';
 import { AppState, TextInput } from 'react-native';
 
 import LockGate from '../../../src/components/lock/LockGate';
@@ -20,7 +21,7 @@ const renderGate = async (result, isEnabled = true) => {
     <LockGate>
       <TextInput aria-label="Notes" />
     </LockGate>,
-    createFakeServices({ deviceLock })
+    createFakeServices({ deviceLock, clock: { getCurrentTime: () => DateTime.now() } })
   );
   return deviceLock;
 };
@@ -88,6 +89,23 @@ describe('LockGate', () => {
 
     expect(deviceLock.authenticate).toHaveBeenCalledTimes(2);
     expect(queryContent() !== null).toBe(isContentShown);
+  });
+
+  it.each([
+    [30, 1],
+    [61, 2],
+    [-5, 2],
+  ])('after %i seconds in the camera, has prompted %i times', async (seconds, promptCount) => {
+    const deviceLock = await renderGate('success');
+    deviceLock.isPausedBySystemScreen.mockReturnValue(true);
+
+    await changeAppState('background');
+    expect(queryContent()).toBeNull();
+    jest.setSystemTime(Date.now() + seconds * 1000);
+    await changeAppState('active');
+
+    expect(deviceLock.authenticate).toHaveBeenCalledTimes(promptCount);
+    expect(queryContent()).toBeOnTheScreen();
   });
 
   it('opens and turns the lock off once the phone has no passcode', async () => {

@@ -19,7 +19,10 @@ it('authenticates on a phone that only has a passcode', async () => {
   authenticateAsync.mockResolvedValue({ success: true });
 
   await expect(authenticate('Déverrouiller')).resolves.toBe('success');
-  expect(authenticateAsync).toHaveBeenCalledWith({ promptMessage: 'Déverrouiller' });
+  expect(authenticateAsync).toHaveBeenCalledWith({
+    promptMessage: 'Déverrouiller',
+    cancelLabel: 'Annuler',
+  });
 });
 
 it('reports a phone without biometrics or passcode, and shows no prompt', async () => {

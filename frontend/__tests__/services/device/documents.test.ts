@@ -63,8 +63,17 @@ it('prints HTML on A4 and keeps only the named file', async () => {
     html: '<p>Bonjour</p>',
     width: 595,
     height: 842,
+    textZoom: 100,
   });
   expect([...mockFiles.keys()]).toEqual(['cache/documents/resume.pdf']);
+});
+
+it('deletes earlier exports at launch, and keeps the templates', () => {
+  mockFiles.set('cache/documents/cerfa.pdf', BYTES).set('cache/form_templates/abc.pdf', BYTES);
+
+  createDeviceDocuments();
+
+  expect([...mockFiles.keys()]).toEqual(['cache/form_templates/abc.pdf']);
 });
 
 it('reads a template back under its hash only', async () => {

@@ -7,22 +7,26 @@ import { useServices } from '../useServices';
 import { useToast } from '../useToast';
 
 interface AppLock {
-  /** `covered`: iOS shows the app in its switcher or under a dialog, which needs no new prompt. */
+  /** `covered`: the app is under a system screen or in the iOS switcher, and needs no prompt. */
   status: 'open' | 'covered' | 'locked';
   hasFailed: boolean;
   unlock: () => void;
 }
 
+/** The user can leave the phone from a share sheet or the camera, so a longer stay locks. */
+const SYSTEM_SCREEN_TIMEOUT_MS = 60_000;
+
 export const useAppLock = (): AppLock => {
   const { t } = useTranslation('lock');
-  const { deviceLock } = useServices();
+  const { clock, deviceLock } = useServices();
   const showToast = useToast();
   const isEnabled = useLockStore(state => state.isEnabled);
   const [isLocked, setIsLocked] = useState(isEnabled);
-  const [isInactive, setIsInactive] = useState(false);
+  const [isActive, setIsActive] = useState(true);
   const [hasFailed, setHasFailed] = useState(false);
   const isPromptDue = useRef(isEnabled);
   const isPromptOpen = useRef(false);
+  const pauseTimeMs = useRef<number | null>(null);
 
   const unlock = async (): Promise<void> => {
     if (isPromptOpen.current) return;
@@ -44,13 +48,26 @@ export const useAppLock = (): AppLock => {
     if (isPromptDue.current) void unlock();
   });
 
+  const lock = (): void => {
+    Keyboard.dismiss();
+    setIsLocked(true);
+    // Android's passcode screen sends the app to the background: prompting again would loop.
+    if (!isPromptOpen.current) isPromptDue.current = true;
+  };
+
   const handleAppState = useEffectEvent((state: AppStateStatus) => {
-    setIsInactive(state === 'inactive');
-    if (state === 'background' && isEnabled) {
-      Keyboard.dismiss();
-      setIsLocked(true);
-      // Android's passcode screen sends the app to the background: prompting again would loop.
-      if (!isPromptOpen.current) isPromptDue.current = true;
+    setIsActive(state === 'active');
+    if (!isEnabled) return;
+
+    const timeMs = clock.getCurrentTime().toMillis();
+    if (state === 'background') {
+      if (deviceLock.isPausedBySystemScreen()) pauseTimeMs.current = timeMs;
+      else lock();
+    } else if (pauseTimeMs.current !== null) {
+      const pauseDurationMs = timeMs - pauseTimeMs.current;
+      pauseTimeMs.current = null;
+      // A negative duration means that the phone's clock was set back.
+      if (pauseDurationMs < 0 || pauseDurationMs > SYSTEM_SCREEN_TIMEOUT_MS) lock();
     }
   });
 
@@ -63,6 +80,6 @@ export const useAppLock = (): AppLock => {
     return () => subscription.remove();
   }, []);
 
-  const unlockedStatus = isEnabled && isInactive ? 'covered' : 'open';
+  const unlockedStatus = isEnabled && !isActive ? 'covered' : 'open';
   return { status: isLocked ? 'locked' : unlockedStatus, hasFailed, unlock };
 };

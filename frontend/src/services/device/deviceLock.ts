@@ -5,7 +5,9 @@ import {
   SecurityLevel,
 } from 'expo-local-authentication';
 
+import { i18n } from '../../i18n/i18n';
 import type { AuthenticationResult, DeviceLockService } from '../deviceLockService';
+import { isPausedBySystemScreen } from './systemScreens';
 
 const CANCELLATION_ERRORS: LocalAuthenticationError[] = [
   'user_cancel',
@@ -17,11 +19,13 @@ const promptOwner = async (promptMessage: string): Promise<AuthenticationResult>
   // `isEnrolledAsync` ignores the passcode, and `not_available` also reports a faulty sensor.
   if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'unsecured';
 
-  const result = await authenticateAsync({ promptMessage });
+  // The library's default label is in English.
+  const result = await authenticateAsync({ promptMessage, cancelLabel: i18n.t('actions.cancel') });
   if (result.success) return 'success';
   return CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
 };
 
 export const createDeviceLock = (): DeviceLockService => ({
   authenticate: promptMessage => promptOwner(promptMessage).catch(() => 'failed'),
+  isPausedBySystemScreen,
 });

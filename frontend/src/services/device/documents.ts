@@ -6,8 +6,11 @@ import * as Sharing from 'expo-sharing';
 
 import type { DocumentService } from '../documentService';
 import { computeSha256 } from './computeSha256';
+import { deleteCacheDirectory } from './deleteFromCache';
+import { runSystemScreen } from './systemScreens';
 
-const A4_POINTS = { width: 595, height: 842 };
+/** A4 in points. Without `textZoom`, Android prints at the phone's font size setting. */
+const PRINT_OPTIONS = { width: 595, height: 842, textZoom: 100 };
 // The cache directory is left out of backups, unlike the document directory.
 const OUTPUT_DIRECTORY_NAME = 'documents';
 /** Erased with the user's data, because a cached form shows which benefit was claimed. */
@@ -26,15 +29,17 @@ const writeFile = (file: File, bytes: Uint8Array): void => {
 const sharePdf = async (bytes: Uint8Array, fileName: string): Promise<void> => {
   const file = new File(Paths.cache, OUTPUT_DIRECTORY_NAME, fileName);
   writeFile(file, bytes);
-  await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  await runSystemScreen(() =>
+    Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' })
+  );
 };
 
-export const createDeviceDocuments = (): DocumentService => ({
+const documents: DocumentService = {
   sharePdf,
   computeSha256,
 
   async shareHtmlAsPdf(html, fileName) {
-    const { uri } = await Print.printToFileAsync({ html, ...A4_POINTS });
+    const { uri } = await Print.printToFileAsync({ html, ...PRINT_OPTIONS });
     const printedFile = new File(uri);
     const bytes = await printedFile.bytes();
     printedFile.delete();
@@ -63,4 +68,10 @@ export const createDeviceDocuments = (): DocumentService => ({
       if (directory.exists) directory.delete();
     }
   },
-});
+};
+
+/** Deletes earlier exports, which had to outlive their share sheet for the receiving app. */
+export const createDeviceDocuments = (): DocumentService => {
+  deleteCacheDirectory(OUTPUT_DIRECTORY_NAME);
+  return documents;
+};

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { i18n } from '../../i18n/i18n';
 import type { NotificationService } from '../notificationService';
+import { runSystemScreen } from './systemScreens';
 
 const CHANNEL_ID = 'reminders';
 
@@ -44,7 +45,7 @@ export const createDeviceNotifications = (): NotificationService => {
     hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
     async requestPermission() {
       await createChannel();
-      return (await Notifications.requestPermissionsAsync()).granted;
+      return (await runSystemScreen(Notifications.requestPermissionsAsync)).granted;
     },
     async listScheduledIds() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();

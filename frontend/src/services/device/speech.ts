@@ -6,6 +6,7 @@ import {
 import { Platform, Settings } from 'react-native';
 
 import type { DictationError, SpeechAvailability, SpeechService } from '../speechService';
+import { runSystemScreen } from './systemScreens';
 
 const DEFAULT_LOCALE = 'fr-FR';
 /** Below this level, Android treats on-device recognition as a mere preference. */
@@ -41,7 +42,7 @@ export const createDeviceSpeech = (): SpeechService => ({
     const availability = await checkOnDeviceModel();
     if (availability !== 'ready') return availability;
     // The speech permission of iOS is for recognition over the network, and is never requested.
-    return (await requestRecordingPermissionsAsync()).granted ? 'ready' : 'denied';
+    return (await runSystemScreen(requestRecordingPermissionsAsync)).granted ? 'ready' : 'denied';
   },
 
   async downloadModel() {
