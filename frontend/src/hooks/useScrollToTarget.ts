@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
 /**
  * Scrolls a screen to the view that holds `targetRef` after the next render, such as its first
@@ -11,13 +12,14 @@ export const useScrollToTarget = () => {
   const contentRef = useRef<View>(null);
   const targetRef = useRef<View>(null);
   const [requestCount, setRequestCount] = useState(0);
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     if (requestCount === 0 || contentRef.current === null) return;
     targetRef.current?.measureLayout(contentRef.current, (_x, y) =>
-      scrollRef.current?.scrollTo({ y })
+      scrollRef.current?.scrollTo({ y, animated: !isMotionReduced })
     );
-  }, [requestCount]);
+  }, [requestCount, isMotionReduced]);
 
   const scrollToTarget = () => {
     Keyboard.dismiss();

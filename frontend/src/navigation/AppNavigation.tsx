@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import SheetProvider from '../components/common/SheetProvider';
 import { useAccountSync } from '../hooks/account/useAccountSync';
 import { useContentRefresh } from '../hooks/app/useContentRefresh';
 import { useReminderSync } from '../hooks/tracker/useReminderSync';
@@ -42,7 +42,7 @@ const AppNavigation = () => {
       theme={{ ...baseTheme, colors: navigationColors }}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator
           initialRouteName={useOnboardingStore.getState().isCompleted ? 'Tabs' : 'Onboarding'}
           screenLayout={renderScreenLayout}
@@ -61,7 +61,7 @@ const AppNavigation = () => {
           {accountScreens}
         </Stack.Navigator>
         <BackgroundSync />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 };

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -8,10 +9,12 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
 const VISIBILITY_MS = 4000;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const ToastHost = () => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
 
   const config: ToastConfig = {
     success: ({ text1, isVisible }) => (
@@ -28,7 +31,12 @@ const ToastHost = () => {
   };
 
   return (
-    <Toast config={config} topOffset={insets.top + spacing.sm} visibilityTime={VISIBILITY_MS} />
+    <Toast
+      config={config}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      topOffset={insets.top + spacing.sm}
+      visibilityTime={VISIBILITY_MS}
+    />
   );
 };
 

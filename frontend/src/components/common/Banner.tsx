@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { TONE_TOKENS, type Tone } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
@@ -13,6 +14,8 @@ interface Props {
   title?: string;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Reads the banner aloud on iOS, which has no live regions. Defaults to true for `danger`. */
+  isAnnounced?: boolean;
 }
 
 const TONE_ICONS: Record<Tone, IconName> = {
@@ -23,14 +26,22 @@ const TONE_ICONS: Record<Tone, IconName> = {
   danger: 'alert-circle',
 };
 
-const Banner = ({ tone, message, title, icon, action }: Props) => {
+const Banner = ({ tone, message, title, icon, action, isAnnounced = tone === 'danger' }: Props) => {
   const { colors } = useTheme();
   const { foreground, background } = TONE_TOKENS[tone];
+
+  useEffect(() => {
+    if (!isAnnounced || Platform.OS !== 'ios') return;
+    const text = title === undefined ? message : `${title}. ${message}`;
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }, [isAnnounced, title, message]);
 
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
+      // Flattening would move the text out of the live region on Android.
+      collapsable={false}
       style={[styles.banner, action && styles.withAction, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon ?? TONE_ICONS[tone]} color={foreground} size={20} />

@@ -1,6 +1,7 @@
-import { useEffect, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { spacing } from '../../styles/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -20,9 +21,7 @@ interface Props extends PropsWithChildren<FieldProps> {
 
 /** Lays out the label, hint and error of a control. */
 const Field = ({ label, isLabelHidden, hint, error, isErrorAbove, children }: Props) => {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  const errorRef = useScreenReaderFocus(error);
 
   return (
     <View style={styles.field}>
@@ -34,7 +33,7 @@ const Field = ({ label, isLabelHidden, hint, error, isErrorAbove, children }: Pr
       )}
       {!isErrorAbove && children}
       {error !== undefined && (
-        <View role="alert" style={styles.error}>
+        <View ref={errorRef} accessible role="alert" style={styles.error}>
           <Icon name="alert-circle" color="danger" size={20} />
           <AppText variant="captionStrong" color="danger" style={styles.errorText}>
             {error}

@@ -1,5 +1,6 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type Ref } from 'react';
+import { useEffect, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
@@ -17,12 +18,30 @@ export interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'
  * The outlined text box. UI Kitten's Input is not used: it wraps the box in a touchable, which
  * screen readers announce in its stead.
  */
-const InputBox = ({ suffix, isInvalid, style, ...inputProps }: InputBoxProps) => {
+const InputBox = ({
+  suffix,
+  isInvalid,
+  style,
+  value,
+  onChangeText,
+  ...inputProps
+}: InputBoxProps) => {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   // A bottom sheet only rises above the keyboard once it knows the focused input.
   const sheetKeyboard = useBottomSheetInternal(true)?.animatedKeyboardState;
 
+  // A sheet's portal delivers `value` one commit late. Meanwhile a phone would restore the previous
+  // text, which moves the caret and drops keystrokes, so the typed text is kept for that commit.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- batched with the portal's update
+  useEffect(() => setTypedText(null), [typedText]);
+
+  const handleChangeText = (text: string) => {
+    if (sheetKeyboard) setTypedText(text);
+    onChangeText?.(text);
+  };
   const handleFocus: TextInputProps['onFocus'] = ({ nativeEvent: { target } }) => {
     setIsFocused(true);
     sheetKeyboard?.set(state => ({ ...state, target }));
@@ -43,7 +62,11 @@ const InputBox = ({ suffix, isInvalid, style, ...inputProps }: InputBoxProps) =>
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.progress}
+        // The number pads of iOS have no return key.
+        inputAccessoryViewButtonLabel={t('actions.done')}
         {...inputProps}
+        value={typedText ?? value}
+        onChangeText={handleChangeText}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[

@@ -12,6 +12,7 @@ const OfflineBanner = ({ onRetry, message }: Props) => {
 
   return (
     <Banner
+      isAnnounced
       tone="info"
       icon="wifi-off"
       title={t('offline.title')}

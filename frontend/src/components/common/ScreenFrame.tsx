@@ -49,7 +49,7 @@ const ScreenFrame = ({ header, footer, isScrollable = true, scrollRef, children 
           </View>
         </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>{children}</View>
       )}
       {footer && (
         <KeyboardStickyView

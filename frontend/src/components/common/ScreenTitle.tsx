@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { spacing } from '../../styles/tokens';
 import AppText from './AppText';
 
@@ -8,14 +9,18 @@ interface Props {
   subtitle?: string;
 }
 
-const ScreenTitle = ({ title, subtitle }: Props) => (
-  <View style={styles.container}>
-    <AppText variant="title" role="heading">
-      {title}
-    </AppText>
-    {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
-  </View>
-);
+const ScreenTitle = ({ title, subtitle }: Props) => {
+  const titleRef = useScreenReaderFocus(title);
+
+  return (
+    <View style={styles.container}>
+      <View ref={titleRef} accessible role="heading">
+        <AppText variant="title">{title}</AppText>
+      </View>
+      {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({ container: { gap: spacing.sm } });
 

@@ -1,20 +1,19 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { useTheme } from '../../styles/theme';
-import { MAX_CONTENT_WIDTH, radius, spacing, TRANSITION_MS } from '../../styles/tokens';
-import AppText from './AppText';
-import IconButton from './IconButton';
+import { radius, spacing, TRANSITION_MS } from '../../styles/tokens';
+import SheetContent from './SheetContent';
+import { useSheetRegistration } from './SheetProvider';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -31,21 +30,25 @@ const SheetBackground = ({ style }: BottomSheetBackgroundProps) => {
   return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
 };
 
-/** A modal bottom sheet, open for as long as it is mounted. */
-const Sheet = ({ title, onClose, hasInput = false, children }: Props) => {
-  const { t } = useTranslation();
+const OpenSheet = ({ title, onClose, hasInput = false, children }: Props) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
+    const modal = modalRef.current;
     isMountedRef.current = true;
-    modalRef.current?.present();
+    // The keyboard of an input on the screen would cover the sheet.
+    Keyboard.dismiss();
+    modal?.present();
     return () => {
       isMountedRef.current = false;
+      // Otherwise the library keeps a sheet that is unmounted before its first layout.
+      modal?.dismiss();
     };
   }, []);
+  useSheetRegistration();
   useBackButton(onClose);
 
   // The library also reports the dismissal that unmounting causes, when another sheet may be open.
@@ -85,38 +88,21 @@ const Sheet = ({ title, onClose, hasInput = false, children }: Props) => {
       backdropComponent={renderBackdrop}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
-        >
-          <View style={styles.header}>
-            <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="x" label={t('actions.close')} onPress={onClose} />
-          </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <SheetContent title={title} onClose={onClose}>
+        {children}
+      </SheetContent>
     </BottomSheetModal>
   );
 };
 
+/**
+ * A modal bottom sheet, open for as long as it is mounted. It covers the whole navigator, so it
+ * hides while another screen is on top of its own, such as after a tap on a notification.
+ */
+const Sheet = (props: Props) => (useIsFocused() ? <OpenSheet {...props} /> : null);
+
 const styles = StyleSheet.create({
   background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.md,
-    gap: spacing.lg,
-  },
-  header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.md },
-  title: { flex: 1, paddingTop: spacing.md },
 });
 
 export default Sheet;
