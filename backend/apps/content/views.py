@@ -51,7 +51,7 @@ class FormFileView(PublicView):
             OpenApiParameter(
                 "sha256",
                 str,
-                description="The hash that the app expects. With it, the response is immutable.",
+                description="The hash that the app expects. Another hash gives a 404.",
             )
         ],
         responses={
@@ -66,8 +66,6 @@ class FormFileView(PublicView):
         if form_file is None or expected_sha256 not in (None, form_file.sha256):
             raise TemplateNotFoundError
 
-        # An editor can pin another file, so only a URL that names the hash never changes.
-        cache_control = "public, max-age=31536000, immutable" if expected_sha256 else "no-cache"
         try:
             stream = form_file.file.open("rb")
         except FileNotFoundError as error:
@@ -76,5 +74,6 @@ class FormFileView(PublicView):
             stream,
             content_type="application/pdf",
             filename=f"{template_id}.pdf",
-            headers={"Cache-Control": cache_control},
+            # The app keeps its own copy. One in the phone's HTTP cache would outlive an erasure.
+            headers={"Cache-Control": "no-store"},
         )

@@ -85,11 +85,11 @@ def test_template_without_a_file_is_not_found(template, api_client, template_id)
     assert (response.status_code, response.json()["code"]) == (404, "template_not_found")
 
 
-def test_url_with_the_hash_is_immutable(served_template, api_client):
+def test_template_stays_out_of_http_caches(served_template, api_client):
     response = api_client.get(f"/content/forms/claim?sha256={PINNED_SHA256}")
 
     assert response["Content-Type"] == "application/pdf"
-    assert "immutable" in response["Cache-Control"]
+    assert response["Cache-Control"] == "no-store"
 
 
 def test_url_with_another_hash_is_not_found(served_template, api_client):
