@@ -123,8 +123,10 @@ class TfidfScorer:
 
     def score_terms(self, terms: Terms) -> TfidfScores:
         indices, values = self._vectorize_terms(terms)
+        # Unlike @, einsum does not wake BLAS threads, which would compete with other requests.
+        margins = np.einsum("i,ij->j", values, self._svm_weights[indices])
         return TfidfScores(
-            margins=values @ self._svm_weights[indices] + self._svm_intercepts,
+            margins=margins + self._svm_intercepts,
             best_similarity=float((values @ self._centroids[indices]).max()),
             scope_logit=float(
                 values @ self._scope_model.coef_[0, indices] + self._scope_model.intercept_[0]
