@@ -2,10 +2,19 @@ import * as eva from '@eva-design/eva';
 
 import type { Theme } from './theme';
 
-const { Button, Divider, Spinner, Text } = eva.mapping.components;
+const { Button, Divider, Spinner } = eva.mapping.components;
 
-/** Eva compiles every component of its mapping at launch, so it lists only those in use. */
-export const evaMapping = { ...eva.mapping, components: { Button, Divider, Spinner, Text } };
+// Eva compiles each combination of component, variant and state at launch: 1,680 styles for the
+// full Button. The mapping therefore lists only what the app uses.
+const buttonMeta = {
+  ...Button.meta,
+  variantGroups: { status: { primary: { default: true } }, size: { medium: { default: true } } },
+};
+
+export const evaMapping = {
+  ...eva.mapping,
+  components: { Button: { ...Button, meta: buttonMeta }, Divider, Spinner },
+};
 
 export const createEvaTheme = ({ isDark, colors }: Theme): Record<string, string> => ({
   ...(isDark ? eva.dark : eva.light),
@@ -16,6 +25,5 @@ export const createEvaTheme = ({ isDark, colors }: Theme): Record<string, string
   'color-basic-transparent-hover': colors.surfaceTint,
   'color-basic-transparent-focus': colors.surfaceTint,
   'color-basic-transparent-active': colors.surfaceTint,
-  'text-basic-color': colors.textPrimary,
   'border-basic-color-3': colors.surfaceTint,
 });

@@ -1,6 +1,4 @@
-import { Text } from '@ui-kitten/components';
-import type { ReactElement } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
@@ -22,7 +20,6 @@ const AppText = ({
   isCentered,
   isTabular,
   style,
-  children,
   ...textProps
 }: Props) => {
   const { colors } = useTheme();
@@ -32,22 +29,17 @@ const AppText = ({
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       {...textProps}
       style={[
-        styles.text,
         typography[variant],
         { color: colors[color] },
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
       ]}
-    >
-      {children as ReactElement}
-    </Text>
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  // The font family carries the weight; Android ignores a custom family with another weight.
-  text: { fontWeight: 'normal' },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

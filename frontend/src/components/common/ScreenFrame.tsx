@@ -1,5 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import {
+  Children,
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -8,6 +15,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useProgressiveList } from '../../hooks/useProgressiveList';
 import { useTheme } from '../../styles/theme';
 import { MAX_CONTENT_WIDTH, spacing } from '../../styles/tokens';
 import SaveFailureBanner from './SaveFailureBanner';
@@ -25,12 +33,16 @@ interface Props extends ScreenFrameProps {
   header: ReactNode;
 }
 
+/** The title and the headline: they appear before the rest of a screen is rendered. */
+const FIRST_FRAME_SECTION_COUNT = 2;
+
 /** Safe areas, scrolling and keyboard handling, shared by `Screen` and `TabScreen`. */
 const ScreenFrame = ({ header, footer, isScrollable = true, scrollRef, children }: Props) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const sections = useProgressiveList(Children.toArray(children), FIRST_FRAME_SECTION_COUNT);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
 
   return (
@@ -45,7 +57,7 @@ const ScreenFrame = ({ header, footer, isScrollable = true, scrollRef, children 
           style={styles.fill}
         >
           <View style={[screenContentStyle, !footer && { marginBottom: bottomInset }]}>
-            {children}
+            {sections}
           </View>
         </KeyboardAwareScrollView>
       ) : (
