@@ -1,4 +1,5 @@
 export const createFakeLock = (result = 'success') => ({
   authenticate: jest.fn(async () => result),
   isPausedBySystemScreen: jest.fn(() => false),
+  setScreenCaptureBlocked: jest.fn(),
 });

@@ -8,4 +8,5 @@ export const createBrowserLock = (): DeviceLockService => ({
     return readSetting<AuthenticationResult>('authenticationResult', 'success');
   },
   isPausedBySystemScreen: () => false,
+  setScreenCaptureBlocked: () => {},
 });

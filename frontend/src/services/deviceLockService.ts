@@ -6,4 +6,6 @@ export interface DeviceLockService {
   authenticate(promptMessage: string): Promise<AuthenticationResult>;
   /** True while a screen that the app opened, such as the camera, keeps it in the background. */
   isPausedBySystemScreen(): boolean;
+  /** Blanks the app in Android's switcher and screenshots. Never throws. */
+  setScreenCaptureBlocked(isBlocked: boolean): void;
 }

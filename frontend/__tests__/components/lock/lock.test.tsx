@@ -108,6 +108,14 @@ describe('LockGate', () => {
     expect(queryContent()).toBeOnTheScreen();
   });
 
+  it('blocks screen capture until the lock is turned off', async () => {
+    const deviceLock = await renderGate('success');
+
+    await act(async () => setLockEnabled(false));
+
+    expect(deviceLock.setScreenCaptureBlocked.mock.calls).toEqual([[true], [false]]);
+  });
+
   it('opens and turns the lock off once the phone has no passcode', async () => {
     await renderGate('unsecured');
 

@@ -1,4 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
 
 import { createDeviceLock } from '../../../src/services/device/deviceLock';
 
@@ -7,11 +9,13 @@ jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }));
+jest.mock('expo-screen-capture', () => ({ preventScreenCaptureAsync: jest.fn(async () => {}) }));
 
-const { authenticate } = createDeviceLock();
+const { authenticate, setScreenCaptureBlocked } = createDeviceLock();
 
 beforeEach(() => {
   authenticateAsync.mockReset();
+  preventScreenCaptureAsync.mockClear();
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
 });
 
@@ -47,4 +51,15 @@ it('reads a native exception as a failure', async () => {
   authenticateAsync.mockRejectedValue(new Error('missing activity'));
 
   await expect(authenticate('Déverrouiller')).resolves.toBe('failed');
+});
+
+it.each([
+  ['android', 1],
+  ['ios', 0],
+])('on %s, asks %i times to block screen capture', (platform, callCount) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  setScreenCaptureBlocked(true);
+
+  expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(callCount);
 });

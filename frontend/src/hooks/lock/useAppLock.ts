@@ -80,6 +80,12 @@ export const useAppLock = (): AppLock => {
     return () => subscription.remove();
   }, []);
 
+  useEffect(() => {
+    if (!isEnabled) return;
+    deviceLock.setScreenCaptureBlocked(true);
+    return () => deviceLock.setScreenCaptureBlocked(false);
+  }, [deviceLock, isEnabled]);
+
   const unlockedStatus = isEnabled && !isActive ? 'covered' : 'open';
   return { status: isLocked ? 'locked' : unlockedStatus, hasFailed, unlock };
 };

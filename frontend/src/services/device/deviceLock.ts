@@ -4,6 +4,8 @@ import {
   type LocalAuthenticationError,
   SecurityLevel,
 } from 'expo-local-authentication';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
 
 import { i18n } from '../../i18n/i18n';
 import type { AuthenticationResult, DeviceLockService } from '../deviceLockService';
@@ -25,7 +27,15 @@ const promptOwner = async (promptMessage: string): Promise<AuthenticationResult>
   return CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
 };
 
+/** Android takes its thumbnail before the lock's cover is drawn; iOS shows the cover. */
+const setScreenCaptureBlocked = (isBlocked: boolean): void => {
+  if (Platform.OS !== 'android') return;
+  // Both reject without an activity, and then there is no window to protect.
+  (isBlocked ? preventScreenCaptureAsync() : allowScreenCaptureAsync()).catch(() => {});
+};
+
 export const createDeviceLock = (): DeviceLockService => ({
   authenticate: promptMessage => promptOwner(promptMessage).catch(() => 'failed'),
   isPausedBySystemScreen,
+  setScreenCaptureBlocked,
 });
