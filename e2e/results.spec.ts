@@ -85,3 +85,12 @@ test('a job loss leads to the end-of-contract bonus', async ({ page }) => {
 
   await expect(page.getByRole('textbox', { name: 'Total brut du contrat' })).toBeVisible();
 });
+
+test('overseas, the total names possible benefits and offers the official simulator', async ({
+  page,
+}) => {
+  await openResultsOf(page, { ...TENANT, postcode: '97400' });
+
+  await expect(page.getByRole('link', { name: /simulateur officiel/ })).toBeVisible();
+  await expect(getVisibleText(page, /aides possibles, à vérifier/).last()).toBeVisible();
+});

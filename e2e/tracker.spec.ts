@@ -78,8 +78,8 @@ test('a benefit starts one procedure, which proposes its recurring deadline', as
   await expect(getVisibleText(page, /^Tous les 3 mois/)).toBeVisible();
   expect((await listTriggerTimes(page)).slice(0, 3)).toEqual([
     '2027-01-28T08:00:00.000Z',
-    '2027-03-29T07:00:00.000Z',
-    '2027-06-28T07:00:00.000Z',
+    '2027-04-22T07:00:00.000Z',
+    '2027-07-22T07:00:00.000Z',
   ]);
   expect((await readStore(page, 'procedures')).procedures).toHaveLength(1);
 });

@@ -86,6 +86,12 @@ describe('deadline templates', () => {
     expect(planEventDeadline(template, '2027-01-12', TODAY).dueDate).toBe('2027-04-25');
   });
 
+  it('links a deadline to the step that meets it', () => {
+    const template = { ...TEMPLATE, kind: 'month_end', stepIndex: 1 };
+
+    expect(planDatedDeadlines([template], TODAY)).toMatchObject([{ stepId: 'step_1' }]);
+  });
+
   it('plans a deadline before its event', () => {
     const template = { ...EVENT_TEMPLATE, offset: { months: -2 } };
 

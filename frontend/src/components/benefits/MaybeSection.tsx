@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getField, type FieldName } from '../../domain/profile/registry';
-import type { ResultRow } from '../../domain/results/resultRow';
+import { compareMonthlyFirst, type ResultRow } from '../../domain/results/resultRow';
 import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';
 import BenefitRow from './BenefitRow';
@@ -17,6 +17,10 @@ const MAX_NAMED_FIELDS = 2;
 const MaybeSection = ({ rows, onAsk }: Props) => {
   const { t } = useTranslation('benefits');
   const navigation = useNavigation();
+
+  const sortedRows = [...rows].sort((first, second) =>
+    compareMonthlyFirst(first.benefit, second.benefit)
+  );
 
   const describeRow = ({ missingFields, reason }: ResultRow): string | undefined => {
     if (missingFields.length === 0) return reason ?? undefined;
@@ -39,7 +43,7 @@ const MaybeSection = ({ rows, onAsk }: Props) => {
       }
     >
       <RowGroup>
-        {rows.map(row => (
+        {sortedRows.map(row => (
           <BenefitRow
             key={row.code}
             row={row}

@@ -13,12 +13,19 @@ interface Props extends PropsWithChildren {
 /** The total still to claim, the same on Home and on Results. */
 const TotalCard = ({ summary: { monthlyTotal, claimableCount, groups }, children }: Props) => {
   const { t } = useTranslation(['benefits', 'common']);
-  const counts = [
-    t('total.claimable', { count: claimableCount }),
-    groups.maybe.length > 0 && t('total.maybe', { count: groups.maybe.length }),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  // « Aucune aide » would be false while a benefit is undecided.
+  const undecidedCount = groups.maybe.length + groups.unavailable.length;
+  const counts =
+    claimableCount === 0 && undecidedCount > 0
+      ? t('total.undecided', { count: undecidedCount })
+      : [
+          t('total.claimable', { count: claimableCount }),
+          groups.maybe.length > 0 && t('total.maybe', { count: groups.maybe.length }),
+          groups.unavailable.length > 0 &&
+            t('total.unavailable', { count: groups.unavailable.length }),
+        ]
+          .filter(Boolean)
+          .join(', ');
 
   if (monthlyTotal === 0) {
     return (

@@ -9,6 +9,8 @@ const templateBaseSchema = z.object({
   id: identifierSchema,
   /** The action to take, such as « Faire la déclaration trimestrielle ». */
   label: textSchema,
+  /** The index, in `procedureSteps`, of the step that meets this deadline. */
+  stepIndex: z.int().nonnegative().optional(),
 });
 
 /** A deadline that starting a procedure proposes to the user. */

@@ -14,10 +14,20 @@ const YEARLY_START_YEAR = 2000;
 
 const getMonthStart = (isoDate: string): string => `${isoDate.slice(0, 7)}-01`;
 
-const planOneOff = (template: DeadlineTemplate, dueDate: string): DeadlinePlan => ({
-  label: template.label,
-  sourceKey: template.id,
+export const getStepId = (stepIndex: number): string => `step_${stepIndex}`;
+
+const planDeadline = (
+  { id, label, stepIndex }: DeadlineTemplate,
+  dueDate: string
+): DeadlinePlan => ({
+  label,
+  sourceKey: id,
+  stepId: stepIndex === undefined ? null : getStepId(stepIndex),
   dueDate,
+});
+
+const planOneOff = (template: DeadlineTemplate, dueDate: string): DeadlinePlan => ({
+  ...planDeadline(template, dueDate),
   remindDaysBefore: ONE_OFF_REMIND_DAYS_BEFORE,
 });
 
@@ -33,7 +43,7 @@ export const planEventDeadline = (
 
   const recurrence = { startDate, everyMonths: template.repeatEveryMonths };
   const dueDate = findOccurrenceFrom(recurrence, today);
-  return { label: template.label, sourceKey: template.id, dueDate, recurrence };
+  return { ...planDeadline(template, dueDate), recurrence };
 };
 
 /** Plans the deadlines whose event date is already in `profile`, overdue ones included. */
@@ -59,7 +69,7 @@ export const planDatedDeadlines = (templates: DeadlineTemplate[], today: string)
     }
     if (template.kind === 'month_end') {
       const dueDate = addToDate(getMonthStart(today), { months: 1, days: -1 });
-      return [{ label: template.label, sourceKey: template.id, dueDate }];
+      return [planDeadline(template, dueDate)];
     }
     const dayInJanuary = `${YEARLY_START_YEAR}-01-${String(template.day).padStart(2, '0')}`;
     const startDate = addToDate(dayInJanuary, { months: template.month - 1 });

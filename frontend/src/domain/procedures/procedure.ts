@@ -5,6 +5,7 @@ import type { DeadlineTemplate } from '../content/deadlineTemplateSchema';
 import type { Deadline, DeadlinePlan } from '../deadlines/deadline';
 import {
   type EventTemplate,
+  getStepId,
   planDatedDeadlines,
   planProfileDeadlines,
 } from '../deadlines/planTemplateDeadline';
@@ -76,7 +77,7 @@ export const planBenefitProcedure = (
 ): ProcedurePlan => ({
   title: benefit.title,
   benefitCode,
-  steps: benefit.procedureSteps.map((step, index) => ({ ...step, id: `step_${index}` })),
+  steps: benefit.procedureSteps.map((step, index) => ({ ...step, id: getStepId(index) })),
   documents: benefit.documents,
   deadlines: [
     ...planDatedDeadlines(benefit.deadlines, today),

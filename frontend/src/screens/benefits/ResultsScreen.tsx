@@ -9,12 +9,14 @@ import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Collapsible from '../../components/common/Collapsible';
 import EmptyState from '../../components/common/EmptyState';
+import ExternalLink from '../../components/common/ExternalLink';
 import IconLine from '../../components/common/IconLine';
 import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import WhatIfRow from '../../components/followUp/WhatIfRow';
 import SummaryPdfRow from '../../components/summary/SummaryPdfRow';
+import { OFFICIAL_SIMULATOR_URL } from '../../constants/links';
 import { listRelatedClaimTypes } from '../../domain/results/relatedClaims';
 import { formatDate } from '../../domain/text/formatDate';
 import { useResultSummary } from '../../hooks/benefits/useResultSummary';
@@ -75,6 +77,9 @@ const ResultsScreen = ({ navigation }: ScreenProps<'Results'>) => {
       {groups.unavailable.length > 0 && (
         <Section title={t('groups.unavailable')} description={t('results.notInTotal')}>
           <BenefitList rows={groups.unavailable} getCaption={row => row.reason ?? undefined} />
+          <RowGroup>
+            <ExternalLink url={OFFICIAL_SIMULATOR_URL} caption={t('detail.officialSimulator')} />
+          </RowGroup>
         </Section>
       )}
       {groups.received.length > 0 && (

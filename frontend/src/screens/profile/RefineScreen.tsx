@@ -9,6 +9,7 @@ import QuestionHeader from '../../components/profile/QuestionHeader';
 import QuestionPage from '../../components/profile/QuestionPage';
 import type { FieldName, Profile } from '../../domain/profile/registry';
 import { rankRemainingQuestions } from '../../domain/results/rankQuestions';
+import { compareMonthlyFirst } from '../../domain/results/resultRow';
 import { useResultSummary } from '../../hooks/benefits/useResultSummary';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRelease } from '../../stores/contentStore';
@@ -64,9 +65,7 @@ const RefineScreen = ({ navigation }: ScreenProps<'Refine'>) => {
   const benefitTitles = questions
     .find(question => question.field === field)
     ?.benefitCodes.flatMap(code => benefits[code] ?? [])
-    .sort(
-      (first, second) => Number(second.period === 'monthly') - Number(first.period === 'monthly')
-    )
+    .sort(compareMonthlyFirst)
     .slice(0, MAX_NAMED_BENEFITS)
     .map(({ title }) => title);
 
