@@ -11,6 +11,7 @@ import {
   getWageStep,
 } from '../../../src/domain/followUp/wageModel';
 import { summarizeResults } from '../../../src/domain/results/summarizeResults';
+import { buildScenarioProfile } from '../../../src/domain/rules/scenarios';
 import { buildTenant, runToCompletion } from '../../support/followUp';
 import { buildRelease, loadRelease, TODAY } from '../../support/rulesets';
 
@@ -76,6 +77,54 @@ describe('createWageModel', () => {
     const profile = buildTenant({ monthlyNetIncome: 0, receivedBenefits: ['rsa'] });
 
     expect(createModel(profile).estimateAtWage(2400).benefits).toBe(0);
+  });
+});
+
+describe.each([
+  [
+    'survivor_pension',
+    540,
+    {
+      situations: ['bereavement'],
+      birthDate: '1961-06-15',
+      employment: 'retired',
+      deceasedRelation: 'spouse',
+      deceasedStatus: 'private_retiree',
+      receivesSurvivorPension: false,
+      deceasedBasicPension: 1000,
+      deceasedQuarterCount: 160,
+      raisedChildCount: 2,
+    },
+  ],
+  [
+    'invalidity_pension',
+    1000,
+    {
+      situations: ['work_incapacity'],
+      workIncapacityKind: 'invalidity',
+      employment: 'inactive',
+      receivesInvalidityPension: false,
+      hoursWorkedLastYear: 1600,
+      monthlyGrossPay: 2000,
+      bestYearsGrossPay: 2000,
+      invalidityCategory: 'second',
+    },
+  ],
+])('a received %s', (code, expectedAmount, answers) => {
+  const getReceivedTotal = monthlyNetIncome => {
+    const profile = buildScenarioProfile(
+      { ...answers, monthlyNetIncome, receivedBenefits: [code] },
+      TODAY
+    );
+    return estimateBudget(profile, release, TODAY).summary.receivedMonthlyTotal;
+  };
+
+  it('is not added to a declared pension income, which includes it', () => {
+    expect(getReceivedTotal(1100)).toBe(0);
+  });
+
+  it('is counted when no pension income is declared', () => {
+    expect(getReceivedTotal(0)).toBe(expectedAmount);
   });
 });
 

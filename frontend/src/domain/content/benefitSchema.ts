@@ -63,7 +63,7 @@ export const benefitSchema = z.object({
   /** Qualifies the amount, such as « Pour tous vos enfants au collège ». */
   amountNote: textSchema.optional(),
   isAutomatic: z.boolean(),
-  /** Replaces a pay: it enters the total only when the rule `lostWhen` is true. */
+  /** May overlap the declared income: it enters a total only when the rule `lostWhen` is true. */
   replacesPay: z.object({ lostWhen: identifierSchema.optional() }).optional(),
   /** Benefits that cannot be paid with this one: the total counts the higher. */
   excludes: z.array(identifierSchema).optional(),

@@ -19,7 +19,7 @@ export interface BenefitResult {
   failedCondition: string | null;
   /** French. For `unavailable`, and for a `maybe` that no answer can settle. */
   reason: string | null;
-  /** True when the benefit replaces a pay that the user still has, so that it adds nothing. */
+  /** True when the declared income holds the benefit, or the pay that it replaces. */
   isReplacingCurrentPay: boolean;
   /** Technical description of a faulty rule; never shown to users. */
   error: string | null;
