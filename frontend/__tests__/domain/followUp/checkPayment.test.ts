@@ -1,4 +1,9 @@
-import { checkPayment, estimateCurrentPayment } from '../../../src/domain/followUp/checkPayment';
+import {
+  checkPayment,
+  estimateCurrentPayment,
+  isPaymentCheckable,
+} from '../../../src/domain/followUp/checkPayment';
+import { summarizeResults } from '../../../src/domain/results/summarizeResults';
 import { buildTenant } from '../../support/followUp';
 import { loadRelease, TODAY } from '../../support/rulesets';
 
@@ -30,4 +35,24 @@ it('does not lower the RSA for a housing aid that is not claimed', () => {
 
 it('gives no verdict on an undecided benefit', () => {
   expect(checkPayment({ status: 'maybe', amount: null }, 90)).toBeNull();
+});
+
+describe('isPaymentCheckable', () => {
+  const getReceivedRow = (code, answers) => {
+    const profile = buildTenant({ situations: [], ...answers, receivedBenefits: [code] });
+    return summarizeResults(profile, loadRelease(), TODAY).groups.received[0]!;
+  };
+
+  it.each([[[]], [['job_loss']]])(
+    'is false for an allowance declared as income, with situations %j',
+    situations => {
+      const row = getReceivedRow('unemployment_benefit', { employment: 'jobseeker', situations });
+
+      expect(isPaymentCheckable(row)).toBe(false);
+    }
+  );
+
+  it('is true for a benefit that the income rules out', () => {
+    expect(isPaymentCheckable(getReceivedRow('rsa', { monthlyNetIncome: 2500 }))).toBe(true);
+  });
 });

@@ -13,7 +13,7 @@ interface Props {
 const PaymentCheckRow = ({ row }: Props) => {
   const { t } = useTranslation('followUp');
   const navigation = useNavigation();
-  if (!isPaymentCheckable(row.benefit)) return null;
+  if (!isPaymentCheckable(row)) return null;
 
   return (
     <RowGroup>

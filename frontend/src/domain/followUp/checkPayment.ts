@@ -1,6 +1,7 @@
 import type { Regime } from '../agency/notice';
 import type { Benefit } from '../content/benefitSchema';
 import type { Profile } from '../profile/registry';
+import type { ResultRow } from '../results/resultRow';
 import type { Ruleset } from '../rules/definitions';
 import { type BenefitResult, evaluateReceivedBenefits } from '../rules/evaluateBenefits';
 
@@ -25,8 +26,14 @@ const SENDERS_BY_PAYER: [string, Regime | 'caf'][] = [
   ['Crous', 'crous'],
 ];
 
-export const isPaymentCheckable = ({ estimate, period }: Benefit): boolean =>
-  estimate === 'formula' && period !== 'in_kind' && period !== 'loan_or_guarantee';
+/** These conditions stop the estimate for lack of answers or of a new claim, and refuse no right. */
+const UNESTIMATED_CONDITION = /_(has_situation|is_not_yet_paid)$/;
+
+export const isPaymentCheckable = ({ benefit, failedCondition }: ResultRow): boolean =>
+  benefit.estimate === 'formula' &&
+  benefit.period !== 'in_kind' &&
+  benefit.period !== 'loan_or_guarantee' &&
+  !UNESTIMATED_CONDITION.test(failedCondition ?? '');
 
 /** Returns undefined for a payer whose letters the app cannot answer. */
 export const findPayerSender = ({ payer }: Benefit): string | undefined =>
