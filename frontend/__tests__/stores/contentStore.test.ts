@@ -68,6 +68,17 @@ it.each(['manifest', 'benefits'])(
   }
 );
 
+it('ignores a release cached by an earlier engine version', async () => {
+  const storage = createMemoryStorage();
+  await download(NEW_RELEASE, storage);
+  const manifest = JSON.parse(storage.values.get('pecule:content:manifest')!);
+  storage.values.set('pecule:content:manifest', JSON.stringify({ ...manifest, engineVersion: 0 }));
+
+  await restart(storage);
+
+  expect(getVersion()).toBe(BUNDLED_RELEASE.rulesetVersion);
+});
+
 it('never mixes two releases when the app is killed while caching', async () => {
   const storage = createMemoryStorage();
   await download(NEW_RELEASE, storage);

@@ -4,6 +4,7 @@ import {
   type Release,
   type SectionName,
 } from '../domain/content/releaseSchema';
+import { ENGINE_VERSION } from '../domain/rules/definitions';
 import type { KeyValueStorage } from './services';
 
 const SECTION_NAMES = Object.keys(SECTION_DIRECTORIES) as SectionName[];
@@ -14,6 +15,8 @@ type ReleaseHeader = Omit<Release, SectionName>;
 /** Written last, so that an interrupted write leaves no cache instead of a mix of two releases. */
 interface Manifest {
   header: ReleaseHeader;
+  /** `acceptRelease` drops the rules that this engine cannot read, so a later one downloads again. */
+  engineVersion: number;
   sectionLengths: number[];
 }
 
@@ -36,6 +39,7 @@ export const writeCachedRelease = async (
   }
   const manifest: Manifest = {
     header: { schemaVersion, rulesetVersion, rulesetDate, publishedAt },
+    engineVersion: ENGINE_VERSION,
     sectionLengths,
   };
   await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
@@ -49,8 +53,9 @@ export const readCachedRelease = async (
   const manifestText = await storage.getItem(MANIFEST_KEY);
   if (manifestText === null) return null;
 
-  const { header, sectionLengths }: Manifest = JSON.parse(manifestText);
-  if (header.schemaVersion !== SCHEMA_VERSION || !isRecentEnough(header.publishedAt)) return null;
+  const { header, engineVersion, sectionLengths }: Manifest = JSON.parse(manifestText);
+  if (header.schemaVersion !== SCHEMA_VERSION || engineVersion !== ENGINE_VERSION) return null;
+  if (!isRecentEnough(header.publishedAt)) return null;
 
   const sections = await Promise.all(
     SECTION_NAMES.map(async (name, index) => {
