@@ -1,16 +1,17 @@
-import type { Parameter, ParameterValue } from './ruleSchema';
+import type { Parameter } from './ruleSchema';
 
 export type Parameters = Record<string, Parameter>;
 
+type DatedValue = Parameter['values'][number];
+
 /** Returns the entry with the latest `from` on or before `date`, or undefined if there is none. */
-export const findValueInForce = (
-  parameter: Parameter,
-  date: string
-): { from: string; value: ParameterValue } | undefined =>
-  parameter.values
-    .filter(entry => entry.from <= date)
-    .sort((first, second) => (first.from < second.from ? -1 : 1))
-    .pop();
+export const findValueInForce = (parameter: Parameter, date: string): DatedValue | undefined => {
+  let latest: DatedValue | undefined;
+  for (const entry of parameter.values) {
+    if (entry.from <= date && (!latest || entry.from >= latest.from)) latest = entry;
+  }
+  return latest;
+};
 
 /** Throws unless parameter `name` has a single number in force on `date`. */
 export const getNumberParameter = (parameters: Parameters, name: string, date: string): number => {

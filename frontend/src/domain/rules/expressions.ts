@@ -86,6 +86,26 @@ const collectNames = (node: ASTNode, boundNames: unknown[], names: Set<string>):
   }
 };
 
+/**
+ * Returns the previous result while the values of `names` are unchanged, as most are between two
+ * wages of a curve or two edits of the profile. CEL expressions have no side effect.
+ */
+const memoizeLastRun = (names: string[], run: Expression['run']): Expression['run'] => {
+  const lastOperands: unknown[] = [];
+  let lastResult: unknown;
+
+  return values => {
+    for (let index = 0; index < names.length; index++) {
+      const operand = values.get(names[index] as string);
+      if (operand !== lastOperands[index]) {
+        lastOperands[index] = operand;
+        lastResult = undefined;
+      }
+    }
+    return (lastResult ??= run(values));
+  };
+};
+
 let runtimeEnvironment: Environment | undefined;
 const expressionCache = new Map<string, Expression>();
 
@@ -95,9 +115,10 @@ export const parseExpression = (source: string): Expression => {
   if (expression === undefined) {
     runtimeEnvironment ??= createEnvironment(true);
     const run = runtimeEnvironment.parse(source);
-    const names = new Set<string>();
-    collectNames(run.ast, [], names);
-    expression = { ast: run.ast, names: [...names], run };
+    const nameSet = new Set<string>();
+    collectNames(run.ast, [], nameSet);
+    const names = [...nameSet];
+    expression = { ast: run.ast, names, run: memoizeLastRun(names, run) };
     expressionCache.set(source, expression);
   }
   return expression;
