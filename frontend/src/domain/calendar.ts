@@ -2,8 +2,6 @@ import { DateTime, type DurationLike } from 'luxon';
 
 export const PARIS_ZONE = 'Europe/Paris';
 
-const MILLISECONDS_PER_DAY = 86_400_000;
-
 const toIsoDate = (dateTime: DateTime): string => {
   const isoDate = dateTime.toISODate();
   if (isoDate === null) throw new RangeError(`invalid date: ${dateTime.invalidExplanation}`);
@@ -16,7 +14,3 @@ export const getParisDate = (time: DateTime): string => toIsoDate(time.setZone(P
 /** Adding months keeps the day, or takes the last day of a shorter month (CPC article 641). */
 export const addToDate = (isoDate: string, duration: DurationLike): string =>
   toIsoDate(DateTime.fromISO(isoDate, { zone: 'utc' }).plus(duration));
-
-/** Negative when `endDate` precedes `startDate`. */
-export const countDaysBetween = (startDate: string, endDate: string): number =>
-  (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;

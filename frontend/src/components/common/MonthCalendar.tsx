@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { addToDate, countDaysBetween } from '../../domain/calendar';
+import { addToDate } from '../../domain/calendar';
+import { countDaysBetween } from '../../domain/elapsedTime';
 import { formatDate, formatMonth } from '../../domain/text/formatDate';
 import { useToday } from '../../hooks/useToday';
 import { useTheme } from '../../styles/theme';

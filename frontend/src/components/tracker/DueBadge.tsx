@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { countDaysBetween } from '../../domain/calendar';
+import { countDaysBetween } from '../../domain/elapsedTime';
 import { useToday } from '../../hooks/useToday';
 import Badge from '../common/Badge';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { countDaysBetween } from '../calendar';
 import type { Release } from '../content/releaseSchema';
+import { countDaysBetween } from '../elapsedTime';
 
 const ROTATION_START_DATE = '1970-01-01';
 

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 
-import { addToDate, countDaysBetween } from '../calendar';
+import { addToDate } from '../calendar';
+import { countDaysBetween } from '../elapsedTime';
 import type { Deadline } from './deadline';
 import { findOccurrenceFrom } from './recurrence';
 

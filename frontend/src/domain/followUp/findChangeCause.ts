@@ -1,5 +1,5 @@
-import { addToDate, countDaysBetween } from '../calendar';
-import { countWholeMonths } from '../profile/elapsedTime';
+import { addToDate } from '../calendar';
+import { countCalendarMonths, countDaysBetween, getYear } from '../elapsedTime';
 import type { Profile } from '../profile/registry';
 import type { Ruleset } from '../rules/definitions';
 import { evaluateBenefit } from '../rules/evaluateBenefits';
@@ -46,7 +46,7 @@ export const findChangeCause = (
   const outcome = readOutcome(profile);
   const days = countDaysBetween(startDate, endDate);
   const delayBirth = (birthDate: string | null) => birthDate && addToDate(birthDate, { days });
-  const months = countWholeMonths(startDate.slice(0, 7), endDate);
+  const months = countCalendarMonths(startDate, endDate);
 
   const variants: [ChangeCause, Profile][] = [
     ['birthday', { ...profile, birthDate: delayBirth(profile.birthDate) }],
@@ -57,7 +57,7 @@ export const findChangeCause = (
   if (cause) return cause[0];
 
   // School benefits count a child's age in calendar years.
-  const years = Number(endDate.slice(0, 4)) - Number(startDate.slice(0, 4));
+  const years = getYear(endDate) - getYear(startDate);
   const { status } = readOutcome(profile, startDate);
   const isRestored = readOutcome(delayChildBirths(profile, 12 * years)).status === status;
   return status !== outcome.status && isRestored ? 'child_age' : 'calendar';

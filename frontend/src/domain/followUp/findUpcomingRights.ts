@@ -1,5 +1,5 @@
 import { addToDate } from '../calendar';
-import { getAge } from '../profile/elapsedTime';
+import { getAge } from '../elapsedTime';
 import type { Profile } from '../profile/registry';
 import type { Ruleset } from '../rules/definitions';
 import { createOutcomeReader, findChangeCause } from './findChangeCause';

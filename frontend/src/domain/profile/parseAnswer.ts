@@ -1,7 +1,7 @@
+import { getAge } from '../elapsedTime';
 import { formatNumber } from '../text/formatNumber';
 import { type AmountError, MAX_AMOUNT, parseAmount } from '../text/parseAmount';
 import { type DateError, parseDate } from '../text/parseDate';
-import { getAge } from './elapsedTime';
 import type { FieldControl } from './fieldDefinition';
 import { isKnownPostcode } from './postcodes';
 import { type FieldName, getField } from './registry';

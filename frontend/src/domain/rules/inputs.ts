@@ -1,6 +1,6 @@
 import type { Unit } from '../content/commonSchema';
 import type { RuleType } from '../content/ruleSchema';
-import { countWholeMonths, getAge } from '../profile/elapsedTime';
+import { countDaysBetween, countWholeMonths, getAge, getMonth, getYear } from '../elapsedTime';
 import type { Answer, Child, FieldDefinition, FieldType } from '../profile/fieldDefinition';
 import { findHousingZone } from '../profile/postcodes';
 import { FIELD_NAMES, type FieldName, getField } from '../profile/registry';
@@ -52,7 +52,7 @@ const toRuleChild = (
 ): Record<(typeof CHILD_PROPERTIES)[number], number> => ({
   age: getAge(birthMonth, date),
   age_in_months: countWholeMonths(birthMonth, date),
-  birth_year: Number(birthMonth.slice(0, 4)),
+  birth_year: getYear(birthMonth),
   birth_month: toDateNumber(birthMonth),
   custody_share: custody === 'shared' ? 0.5 : 1,
 });
@@ -86,15 +86,16 @@ const listFieldInputs = (name: FieldName, field: FieldDefinition): [string, Inpu
   const { label, type } = field;
   const inputName = toSnakeCase(name);
   if (type === 'date') {
-    const countDays = (value: string, date: string) =>
-      (Date.parse(date) - Date.parse(value)) / 86_400_000;
     return [
       [inputName, deriveDateInput(name, label, toDateNumber)],
       [
         `months_since_${inputName}`,
         deriveDateInput(name, `Mois écoulés (${label})`, countWholeMonths),
       ],
-      [`days_since_${inputName}`, deriveDateInput(name, `Jours écoulés (${label})`, countDays)],
+      [
+        `days_since_${inputName}`,
+        deriveDateInput(name, `Jours écoulés (${label})`, countDaysBetween),
+      ],
     ];
   }
   const unit = 'unit' in field ? field.unit : undefined;
@@ -109,8 +110,6 @@ const readHousingZone = (postcode: string, _date: string, answers: AnswerResolve
     ? new UnknownValue(commune.missingFields)
     : findHousingZone(postcode, commune.value as string);
 };
-
-const getYear = (isoDate: string): number => Number(isoDate.slice(0, 4));
 
 const createCalendarInput = (label: string, convert: (date: string) => number): Input => ({
   type: 'double',
@@ -145,7 +144,7 @@ const DERIVED_INPUTS: Record<string, Input> = {
   },
   current_date: createCalendarInput('Date du jour', toDateNumber),
   current_year: createCalendarInput('Année en cours', getYear),
-  current_month: createCalendarInput('Mois en cours', date => Number(date.slice(5, 7))),
+  current_month: createCalendarInput('Mois en cours', getMonth),
 };
 
 export const INPUTS: ReadonlyMap<string, Input> = new Map([

@@ -1,5 +1,5 @@
-import { countDaysBetween } from '../../calendar';
 import { findValueInForce, getNumberParameter } from '../../content/parameters';
+import { countDaysBetween } from '../../elapsedTime';
 import type { ClaimContext } from '../assessment';
 import { computeProportionalCap, convertToCents } from '../cents';
 import { getCurrentValue } from '../claimParameters';

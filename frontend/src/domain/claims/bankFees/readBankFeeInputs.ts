@@ -1,4 +1,4 @@
-import { countCalendarMonths } from '../../deadlines/recurrence';
+import { countCalendarMonths } from '../../elapsedTime';
 import type { ClaimContext } from '../assessment';
 import { getCurrentValue, getLimitationDate } from '../claimParameters';
 import type { InputReader } from '../InputReader';

@@ -1,5 +1,5 @@
 import { addToDate } from '../../calendar';
-import { countCalendarMonths } from '../../deadlines/recurrence';
+import { countCalendarMonths } from '../../elapsedTime';
 import type { ClaimContext } from '../assessment';
 import { applyRate, computeProportionalCap } from '../cents';
 import { getCurrentValue, getLimitationDate } from '../claimParameters';
