@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type Claim, claimSchema, rawInputsSchema } from '../domain/claims/claim';
 import type { RawInputs } from '../domain/claims/InputReader';
+import { omitKey } from '../domain/collections';
 import { createPersistedStore } from './createPersistedStore';
 import { createRecordFields, type RecordServices, updateRecords } from './records';
 
@@ -23,7 +24,7 @@ export const saveClaimDraft = (key: string, inputs: RawInputs): void =>
 
 export const discardClaimDraft = (key: string): void =>
   useClaimStore.setState(({ drafts }) => ({
-    drafts: Object.fromEntries(Object.entries(drafts).filter(([other]) => other !== key)),
+    drafts: omitKey(drafts, key),
   }));
 
 /** Returns the id of the new claim. */

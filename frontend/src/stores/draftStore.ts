@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { omitKey } from '../domain/collections';
 import { createPersistedStore } from './createPersistedStore';
 
 const NEW_TOPIC_KEY = 'new';
@@ -36,7 +37,5 @@ export const updateDraft = (topicId: string | null, changes: Partial<Draft>): vo
 
 export const clearDraft = (topicId: string | null): void =>
   useDraftStore.setState(({ drafts }) => ({
-    drafts: Object.fromEntries(
-      Object.entries(drafts).filter(([key]) => key !== (topicId ?? NEW_TOPIC_KEY))
-    ),
+    drafts: omitKey(drafts, topicId ?? NEW_TOPIC_KEY),
   }));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type AgencyCase, agencyCaseSchema } from '../domain/agency/notice';
+import { omitKey } from '../domain/collections';
 import { isoDateSchema } from '../domain/content/commonSchema';
 import {
   rightsSnapshotSchema,
@@ -41,9 +42,7 @@ export const saveAgencyCase = (caseId: string, agencyCase: AgencyCase): void =>
 
 export const deleteAgencyCase = (caseId: string | null): void =>
   useFollowUpStore.setState(state => ({
-    agencyCases: Object.fromEntries(
-      Object.entries(state.agencyCases).filter(([id]) => id !== caseId)
-    ),
+    agencyCases: caseId === null ? state.agencyCases : omitKey(state.agencyCases, caseId),
   }));
 
 export const confirmProfile = (reviewDate: string): void =>

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { omitKey } from '../domain/collections';
 import {
   buildDeadline,
   type Deadline,
@@ -78,9 +79,7 @@ export const deleteProcedure = (id: string): void =>
   useProcedureStore.setState(state => ({
     procedures: state.procedures.filter(procedure => procedure.id !== id),
     deadlines: state.deadlines.filter(deadline => deadline.procedureId !== id),
-    checkedDocuments: Object.fromEntries(
-      Object.entries(state.checkedDocuments).filter(([key]) => key !== id)
-    ),
+    checkedDocuments: omitKey(state.checkedDocuments, id),
   }));
 
 /** Ticks or unticks a step, together with its deadlines. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { addToDate } from '../../../src/domain/calendar';
-import { sumCents } from '../../../src/domain/claims/cents';
+import { sumNumbers } from '../../../src/domain/collections';
 import { assessClaim, DEPOSIT_INPUTS, listErrors, TODAY } from './claimHelpers';
 
 const assessDeposit = (inputs: object, date = TODAY) =>
@@ -111,7 +111,7 @@ describe('deposit amount (loi 89-462, article 22)', () => {
       fc.property(inputs, values => {
         const { lines, amountCents } = assessDeposit({ ...values, refundDate: TODAY });
         return (
-          Number.isInteger(amountCents) && sumCents(lines.map(line => line.cents)) === amountCents
+          Number.isInteger(amountCents) && sumNumbers(lines.map(line => line.cents)) === amountCents
         );
       }),
       { seed: 1 }

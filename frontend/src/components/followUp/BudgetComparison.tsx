@@ -6,11 +6,9 @@ import {
   compareBenefits,
   findUncertainty,
   getResources,
-  isMonthlyEstimate,
-  isUndecided,
 } from '../../domain/followUp/estimateBudget';
 import type { FieldName } from '../../domain/profile/registry';
-import type { ResultRow } from '../../domain/results/resultRow';
+import { isMonthlyEstimate, isUndecided, type ResultRow } from '../../domain/results/resultRow';
 import { formatWholeEuros } from '../../domain/text/formatNumber';
 import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';

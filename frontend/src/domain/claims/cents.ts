@@ -6,9 +6,6 @@ export const convertToCents = (euros: number): number => Math.round(euros * 100)
 
 export const convertToEuros = (cents: number): number => cents / 100;
 
-export const sumCents = (amounts: number[]): number =>
-  amounts.reduce((total, amount) => total + amount, 0);
-
 /** Multiplies integers before dividing, so that an exact half cent stays exact. */
 const multiplyByRate = (cents: number, rate: number): number =>
   (cents * Math.round(rate * BASIS_POINTS_PER_UNIT)) / BASIS_POINTS_PER_UNIT;

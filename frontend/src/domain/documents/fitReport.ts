@@ -1,3 +1,4 @@
+import { sumNumbers } from '../collections';
 import type { Report, ReportItem, ReportSection } from './report';
 
 // Dimensions of the compact density, in points. The page is A4 less its margins, reduced by 7% in
@@ -80,7 +81,7 @@ export const fitReport = (
     createDraft(source, Math.min(source.items.length, maxItemCount))
   );
 
-  while (drafts.reduce((total, { height }) => total + height, 0) > availableHeight) {
+  while (sumNumbers(drafts.map(({ height }) => height)) > availableHeight) {
     const [tallest] = drafts
       .filter(({ source, itemCount }) => source.describeOmission && itemCount > 0)
       .sort((first, second) => second.weightedHeight - first.weightedHeight);

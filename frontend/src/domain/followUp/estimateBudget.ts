@@ -1,6 +1,12 @@
+import { sumNumbers } from '../collections';
 import type { FieldName, Profile } from '../profile/registry';
 import { createAnswerResolver } from '../profile/resolveAnswers';
-import type { ResultRow } from '../results/resultRow';
+import {
+  getWholeAmount,
+  isMonthlyEstimate,
+  isUndecided,
+  type ResultRow,
+} from '../results/resultRow';
 import { type ResultSummary, summarizeResults } from '../results/summarizeResults';
 import type { Ruleset } from '../rules/definitions';
 
@@ -49,7 +55,7 @@ export const estimateBudget = (profile: Profile, ruleset: Ruleset, date: string)
   return {
     profile,
     summary,
-    income: Math.round(INCOME_FIELDS.reduce((total, name) => total + readAmount(name), 0)),
+    income: Math.round(sumNumbers(INCOME_FIELDS.map(readAmount))),
     benefits: summary.monthlyTotal + summary.receivedMonthlyTotal,
     rent: Math.round(readAmount('monthlyRent')),
     missingFields,
@@ -61,12 +67,6 @@ export const getResources = ({ income, benefits }: Budget): number => income + b
 /** Positive when `after` leaves the household more money once its rent is paid. */
 export const computeGain = (before: Budget, after: Budget): number =>
   getResources(after) - after.rent - (getResources(before) - before.rent);
-
-export const isUndecided = ({ status }: ResultRow): boolean =>
-  status === 'maybe' || status === 'unavailable';
-
-export const isMonthlyEstimate = ({ benefit }: ResultRow): boolean =>
-  benefit.period === 'monthly' && benefit.estimate === 'formula';
 
 export const findUncertainty = (budgets: Budget[]): Uncertainty => {
   const rows = budgets.flatMap(({ summary }) => summary.rows.filter(isMonthlyEstimate));
@@ -100,7 +100,7 @@ export const compareBenefits = (before: Budget, after: Budget) => {
   const isChanged = (pair: BenefitComparison) =>
     pair.before.status !== pair.after.status ||
     pair.before.variant !== pair.after.variant ||
-    Math.round(pair.before.amount ?? 0) !== Math.round(pair.after.amount ?? 0);
+    getWholeAmount(pair.before) !== getWholeAmount(pair.after);
   return {
     monthly: pairs.filter(pair => isMonthlyEstimate(pair.before)),
     others: pairs.filter(pair => !isMonthlyEstimate(pair.before) && isChanged(pair)),

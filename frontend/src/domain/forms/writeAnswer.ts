@@ -11,6 +11,7 @@ import {
   type PDFWidgetAnnotation,
 } from 'pdf-lib';
 
+import { sumNumbers } from '../collections';
 import type { FormEntry } from '../content/formSchema';
 import type { FormValue } from './formValues';
 import { formatCellText, layoutText, MAX_FONT_SIZE, type TextLayout } from './layoutText';
@@ -94,7 +95,7 @@ const spreadOverFields = (
   cellLengths: number[] = []
 ): FieldText[] => {
   const cells = fields.map((field, index) => ({ field, cellCount: cellLengths[index] ?? 1 }));
-  const totalCount = cells.reduce((total, { cellCount }) => total + cellCount, 0);
+  const totalCount = sumNumbers(cells.map(({ cellCount }) => cellCount));
   const characters = [...formatCellText(value, totalCount)];
   return cells.map((cell, index) => ({
     ...cell,

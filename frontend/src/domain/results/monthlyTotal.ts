@@ -1,6 +1,7 @@
+import { sumNumbers } from '../collections';
 import type { BenefitResult } from '../rules/evaluateBenefits';
 import { formatWholeEuros } from '../text/formatNumber';
-import type { ResultRow } from './resultRow';
+import { getWholeAmount, isMonthlyEstimate, isUndecided, type ResultRow } from './resultRow';
 
 /** Explains why the total is lower than the sum of its rows. */
 export interface TotalAdjustment {
@@ -24,9 +25,6 @@ const areExclusive = (first: ResultRow, second: ResultRow): boolean =>
     first.benefit.excludes?.includes(second.code) || second.benefit.excludes?.includes(first.code)
   );
 
-/** Rows show whole euros, so the total adds the same rounded figures. */
-const getWholeAmount = (row: BenefitResult): number => Math.round(row.amount ?? 0);
-
 /** Lists what received benefits lose between `currentResults` and `receivedRows`, where all is claimed. */
 export const listReceivedLosses = (
   receivedRows: ResultRow[],
@@ -35,9 +33,7 @@ export const listReceivedLosses = (
   receivedRows.flatMap(row => {
     const { code, status, benefit } = row;
     const currentResult = currentResults.find(result => result.code === code);
-    const isComputed = benefit.period === 'monthly' && benefit.estimate === 'formula';
-    const isDecided = status === 'eligible' || status === 'not_eligible';
-    if (!currentResult || !isComputed || !isDecided) return [];
+    if (!currentResult || !isMonthlyEstimate(row) || isUndecided(row)) return [];
 
     const amount = getWholeAmount(currentResult) - getWholeAmount(row);
     const effect = status === 'eligible' ? 'feraient baisser' : 'remplaceraient';
@@ -78,8 +74,7 @@ export const computeMonthlyTotal = (
     }
   }
 
-  const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
-  const claimableAmount = sum(rows.filter(row => !row.isReceived).map(getWholeAmount));
-  const adjustedAmount = claimableAmount - sum(adjustments.map(({ amount }) => amount));
+  const claimableAmount = sumNumbers(rows.filter(row => !row.isReceived).map(getWholeAmount));
+  const adjustedAmount = claimableAmount - sumNumbers(adjustments.map(({ amount }) => amount));
   return { amount: Math.max(0, adjustedAmount), adjustments };
 };

@@ -1,3 +1,4 @@
+import { sumNumbers } from '../collections';
 import type { Benefit } from '../content/benefitSchema';
 import { isTrue } from '../profile/conditions';
 import type { Profile } from '../profile/registry';
@@ -5,7 +6,7 @@ import { createAnswerResolver } from '../profile/resolveAnswers';
 import type { Ruleset } from '../rules/definitions';
 import { evaluateBenefits, evaluateReceivedBenefits } from '../rules/evaluateBenefits';
 import { computeMonthlyTotal, listReceivedLosses, type TotalAdjustment } from './monthlyTotal';
-import type { ResultRow } from './resultRow';
+import { getWholeAmount, isMonthlyEstimate, type ResultRow } from './resultRow';
 
 export type ResultGroup =
   /** Monthly and computed: the only rows that enter `monthlyTotal`. */
@@ -43,11 +44,8 @@ const GROUPS_BY_PERIOD: Record<Benefit['period'], ResultGroup> = {
   loan_or_guarantee: 'inKind',
 };
 
-const isAddable = ({ status, benefit, isReplacingCurrentPay }: ResultRow): boolean =>
-  status === 'eligible' &&
-  benefit.period === 'monthly' &&
-  benefit.estimate === 'formula' &&
-  !isReplacingCurrentPay;
+const isAddable = (row: ResultRow): boolean =>
+  row.status === 'eligible' && isMonthlyEstimate(row) && !row.isReplacingCurrentPay;
 
 export const getResultGroup = (row: ResultRow): ResultGroup => {
   if (row.isReceived) return 'received';
@@ -101,9 +99,8 @@ export const summarizeResults = (
     groups,
     monthlyTotal: amount,
     totalAdjustments: adjustments,
-    receivedMonthlyTotal: [...groups.received.filter(isAddable), ...receivedLosses].reduce(
-      (total, item) => total + Math.round(item.amount ?? 0),
-      0
+    receivedMonthlyTotal: sumNumbers(
+      [...groups.received.filter(isAddable), ...receivedLosses].map(getWholeAmount)
     ),
     claimableCount: rows.filter(row => row.status === 'eligible' && !row.isReceived).length,
   };

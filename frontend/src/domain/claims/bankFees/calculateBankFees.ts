@@ -1,5 +1,5 @@
+import { sumNumbers } from '../../collections';
 import type { ClaimContext } from '../assessment';
-import { sumCents } from '../cents';
 import { getCurrentValue } from '../claimParameters';
 import {
   type CapRule,
@@ -90,7 +90,7 @@ const limitCharges = (
   period: string,
   capCents: number
 ): Excess[] => {
-  const chargedCents = sumCents(charges.map(charge => charge.cents));
+  const chargedCents = sumNumbers(charges.map(charge => charge.cents));
   const [debitDate] = charges.map(charge => charge.debitDate).sort();
   if (chargedCents <= capCents || debitDate === undefined) return [];
 
@@ -115,7 +115,7 @@ const hasRepeatedIncidents = (charges: Charge[], context: ClaimContext): boolean
   const threshold = getCurrentValue(context, 'bank_fragile_incident_count');
   const incidents = charges.filter(charge => INCIDENT_FEE_TYPES.includes(charge.feeType));
   return [...groupByPeriod(incidents, 'month').values()].some(
-    group => group.reduce((count, charge) => count + charge.count, 0) >= threshold
+    group => sumNumbers(group.map(charge => charge.count)) >= threshold
   );
 };
 
@@ -132,7 +132,7 @@ export const calculateBankFees = (inputs: BankFeeInputs, context: ClaimContext) 
     ),
     ...listPeriodCaps(inputs.customerType).flatMap(cap => applyPeriodCap(charges, cap, context)),
   ];
-  const excessCents = sumCents(excesses.map(getExcessCents));
+  const excessCents = sumNumbers(excesses.map(getExcessCents));
   const refundedCents = Math.min(inputs.refundedCents, excessCents);
 
   return {

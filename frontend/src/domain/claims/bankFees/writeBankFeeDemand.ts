@@ -1,5 +1,6 @@
+import { sumNumbers } from '../../collections';
 import { type ClaimDemand, keepApplicable } from '../assessment';
-import { formatCents, sumCents } from '../cents';
+import { formatCents } from '../cents';
 import { type BankFeeCalculation, type Excess, getExcessCents } from './calculateBankFees';
 import { formatPeriod } from './formatPeriod';
 import type { CapRule } from './listCharges';
@@ -44,8 +45,8 @@ const listRules = (excesses: Excess[]): CapRule[] => [...new Set(excesses.map(({
 const describeExcesses = (excesses: Excess[]): string => {
   const periods = [...new Set(excesses.map(excess => formatPeriod(excess.period)))];
   const span = periods.length > 2 ? `${periods[0]} – ${periods.at(-1)}` : periods.join(' et ');
-  const charged = formatCents(sumCents(excesses.map(excess => excess.chargedCents)));
-  const allowed = formatCents(sumCents(excesses.map(excess => excess.capCents)));
+  const charged = formatCents(sumNumbers(excesses.map(excess => excess.chargedCents)));
+  const allowed = formatCents(sumNumbers(excesses.map(excess => excess.capCents)));
   return `${span}, ${charged} au lieu de ${allowed}`;
 };
 
@@ -56,7 +57,7 @@ const listItems = ({ excesses, refundedCents }: BankFeeCalculation): ClaimDemand
       const ruleExcesses = excesses.filter(excess => excess.rule === rule);
       return {
         label: `${RULE_CITATIONS[rule]}, ${describeExcesses(ruleExcesses)}`,
-        cents: sumCents(ruleExcesses.map(getExcessCents)),
+        cents: sumNumbers(ruleExcesses.map(getExcessCents)),
       };
     }),
     refundedCents > 0 && { label: 'Déjà remboursé', cents: -refundedCents },

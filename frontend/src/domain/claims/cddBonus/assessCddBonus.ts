@@ -1,4 +1,5 @@
 import { addToDate } from '../../calendar';
+import { sumNumbers } from '../../collections';
 import { formatDate } from '../../text/formatDate';
 import { formatEuros, formatPercent } from '../../text/formatNumber';
 import {
@@ -10,7 +11,7 @@ import {
   keepApplicable,
   type TimeLimit,
 } from '../assessment';
-import { applyRate, formatCents, sumCents } from '../cents';
+import { applyRate, formatCents } from '../cents';
 import { getCurrentValue } from '../claimParameters';
 import { calculateContractBonus, type ContractBonus } from './calculateContractBonus';
 import type { CddBonusInputs } from './readCddBonusInputs';
@@ -38,7 +39,7 @@ const listLines = (bonus: ContractBonus): ClaimLine[] =>
 /** The leave indemnity is computed on pay plus bonus, so an unpaid bonus left it short. */
 const calculateRelatedLeaveCents = (bonuses: ContractBonus[], context: ClaimContext): number =>
   applyRate(
-    sumCents(bonuses.filter(bonus => !bonus.contract.isLeaveTaken).map(bonus => bonus.dueCents)),
+    sumNumbers(bonuses.filter(bonus => !bonus.contract.isLeaveTaken).map(bonus => bonus.dueCents)),
     getCurrentValue(context, 'cdd_leave_indemnity_rate')
   );
 
@@ -117,7 +118,7 @@ export const assessCddBonus = (inputs: CddBonusInputs, context: ClaimContext): C
   const timeLimits = listTimeLimits(dueBonuses, context);
   return {
     status: 'due',
-    amountCents: sumCents(dueBonuses.map(bonus => bonus.dueCents)),
+    amountCents: sumNumbers(dueBonuses.map(bonus => bonus.dueCents)),
     lines: bonuses.flatMap(listLines),
     notices: listNotices(dueBonuses, leaveCents, context),
     timeLimits,
