@@ -11,6 +11,7 @@ import {
   refreshEntitlement,
   useEntitlementStore,
 } from './entitlementStore';
+import { getTimestamp } from './records';
 import { findTopic, saveTopic } from './topicStore';
 import { getErasureCount } from './userStores';
 
@@ -68,13 +69,17 @@ const deliverMessage = async (
 
 /** Returns the id of the topic, which is created when `topicId` is null. */
 const saveExchange = (
-  { clock, ids }: AssistantServices,
+  services: AssistantServices,
   topicId: string | null,
   serverId: string | null,
   exchange: Exchange
 ): string => {
-  const now = clock.getCurrentTime().toJSDate().toISOString();
-  const topic = findTopic(topicId) ?? { id: ids.generateId(), createdAt: now, exchanges: [] };
+  const now = getTimestamp(services);
+  const topic = findTopic(topicId) ?? {
+    id: services.ids.generateId(),
+    createdAt: now,
+    exchanges: [],
+  };
   saveTopic({
     ...topic,
     serverId,

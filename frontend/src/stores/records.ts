@@ -2,7 +2,7 @@ import type { Services } from '../services/services';
 
 export type RecordServices = Pick<Services, 'clock' | 'ids'>;
 
-const getTimestamp = ({ clock }: RecordServices): string =>
+export const getTimestamp = ({ clock }: RecordServices): string =>
   clock.getCurrentTime().toJSDate().toISOString();
 
 export const createRecordFields = (services: RecordServices) => ({

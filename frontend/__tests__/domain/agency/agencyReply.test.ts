@@ -1,11 +1,7 @@
-import {
-  findRegime,
-  listNoticeKinds,
-  parseReceivedDate,
-  REGIMES,
-} from '../../../src/domain/agency/notice';
+import { findRegime, listNoticeKinds, REGIMES } from '../../../src/domain/agency/notice';
 import { findMaxInstalmentCount, listTimeLimits } from '../../../src/domain/agency/timeLimits';
 import { getReply, planInstalments, writeReply } from '../../../src/domain/agency/writeReply';
+import { parsePastDate } from '../../../src/domain/text/parseDate';
 import { buildTenant } from '../../support/followUp';
 import { loadRelease, TODAY } from '../../support/rulesets';
 
@@ -123,7 +119,7 @@ describe('replies', () => {
 });
 
 it('refuses a receipt date in the future', () => {
-  expect(parseReceivedDate('11/01/2027', TODAY)).toEqual({ isValid: false, error: 'date_future' });
+  expect(parsePastDate('11/01/2027', TODAY)).toEqual({ isValid: false, error: 'date_future' });
 });
 
 it.each([

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { parsePastDate } from '../../domain/claims/inputValues';
 import { formatNumericDate } from '../../domain/text/formatDate';
+import { parsePastDate } from '../../domain/text/parseDate';
 import { useInputErrorText } from '../../hooks/claims/useInputErrorText';
 import { useToday } from '../../hooks/useToday';
 import Button from '../common/Button';

@@ -2,8 +2,6 @@ import { z } from 'zod';
 
 import { isoDateSchema } from '../content/commonSchema';
 import { letterDraftSchema } from '../letters/letter';
-import { type DateError, parseDate } from '../text/parseDate';
-import type { ParseResult } from '../text/parseResult';
 
 /** An agency and benefit that share their time limits and their appeal body. */
 export const REGIMES = [
@@ -72,11 +70,3 @@ export const findRegime = (sender?: string | null, sheetId = ''): Regime | null 
 /** Entering the same notice twice reopens its case. */
 export const getCaseId = ({ regime, kind, receivedDate, amount }: Notice): string =>
   ['agency', regime, kind, receivedDate, amount].join('/');
-
-export const parseReceivedDate = (
-  text: string,
-  today: string
-): ParseResult<string, DateError | 'date_future'> => {
-  const date = parseDate(text);
-  return date.isValid && date.value > today ? { isValid: false, error: 'date_future' } : date;
-};

@@ -1,3 +1,4 @@
+import { convertToCents, convertToEuros } from '../claims/cents';
 import { composeLetter } from '../letters/composeLetter';
 import { EMPTY_LETTER_DRAFT, type LetterContent } from '../letters/letter';
 import type { Profile } from '../profile/registry';
@@ -22,15 +23,15 @@ const readPositiveAmount = (text: string): number | null => {
 
 /** Returns null until both the debt and the monthly payment are valid amounts. */
 export const planInstalments = ({ amountText, monthlyPaymentText }: AgencyCase) => {
-  const debtCents = Math.round((readPositiveAmount(amountText) ?? 0) * 100);
-  const paymentCents = Math.round((readPositiveAmount(monthlyPaymentText) ?? 0) * 100);
+  const debtCents = convertToCents(readPositiveAmount(amountText) ?? 0);
+  const paymentCents = convertToCents(readPositiveAmount(monthlyPaymentText) ?? 0);
   if (debtCents === 0 || paymentCents === 0) return null;
 
   const count = Math.ceil(debtCents / paymentCents);
   return {
     count,
-    payment: paymentCents / 100,
-    lastPayment: (debtCents - (count - 1) * paymentCents) / 100,
+    payment: convertToEuros(paymentCents),
+    lastPayment: convertToEuros(debtCents - (count - 1) * paymentCents),
   };
 };
 

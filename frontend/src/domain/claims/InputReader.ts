@@ -5,8 +5,8 @@ import {
   isBlank,
   parseCents,
   parseCount,
+  parseEventDate,
   parseOption,
-  parsePastDate,
   parsePercent,
   type ValueResult,
 } from './inputValues';
@@ -150,7 +150,7 @@ export class InputReader {
   }
 
   private readDate(name: FieldName, isOptional: boolean): string | null {
-    const parse = (raw: unknown) => parsePastDate(raw, this.context.evaluationDate);
+    const parse = (raw: unknown) => parseEventDate(raw, this.context.evaluationDate);
     return this.read({ kind: 'date', name }, parse, isOptional);
   }
 

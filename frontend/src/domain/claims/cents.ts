@@ -1,4 +1,4 @@
-import { formatEuros, formatExactEuros } from '../text/formatNumber';
+import { formatExactEuros } from '../text/formatNumber';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
 
@@ -20,6 +20,3 @@ export const computeProportionalCap = (cents: number, rate: number): number =>
 
 /** « 920,00 € »: a debt. */
 export const formatCents = (cents: number): string => formatExactEuros(convertToEuros(cents));
-
-/** « 8 € »: a legal cap. */
-export const formatCap = (cents: number): string => formatEuros(convertToEuros(cents));

@@ -1,5 +1,5 @@
 import { type AmountError, parseAmount } from '../text/parseAmount';
-import { type DateError, parseDate } from '../text/parseDate';
+import { type DateError, parsePastDate } from '../text/parseDate';
 import type { ParseResult } from '../text/parseResult';
 import { convertToCents } from './cents';
 
@@ -51,10 +51,8 @@ export const parseCount = (raw: unknown): ValueResult<number> => {
   return COUNT_PATTERN.test(text) ? accept(Number(text)) : refuse('count_invalid');
 };
 
-export const parsePastDate = (raw: unknown, evaluationDate: string): ValueResult<string> => {
-  const result = parseDate(convertToText(raw));
-  return result.isValid && result.value > evaluationDate ? refuse('date_future') : result;
-};
+export const parseEventDate = (raw: unknown, evaluationDate: string): ValueResult<string> =>
+  parsePastDate(convertToText(raw), evaluationDate);
 
 export const parseOption = <Option>(
   raw: unknown,

@@ -69,4 +69,3 @@ export type ParameterValue = z.infer<typeof parameterValueSchema>;
 export type Parameter = z.infer<typeof parameterSchema>;
 export type Rule = z.infer<typeof ruleSchema>;
 export type RuleType = Rule['type'];
-export type RuleGroup = z.infer<typeof ruleGroupSchema>;

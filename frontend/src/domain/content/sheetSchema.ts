@@ -48,4 +48,3 @@ export const searchListSchema = z.object({
 
 export type FactSheet = z.infer<typeof factSheetSchema>;
 export type DailyQuestion = z.infer<typeof dailyQuestionSchema>;
-export type SearchList = z.infer<typeof searchListSchema>;

@@ -115,6 +115,9 @@ export const setStepDone = (procedure: Procedure, stepId: string, done: boolean)
   steps: procedure.steps.map(step => (step.id === stepId ? { ...step, done } : step)),
 });
 
+export const isProcedureUnfinished = ({ state }: Procedure): boolean =>
+  state === 'todo' || state === 'in_progress';
+
 /** A benefit that was granted still has declarations and renewals; a settled claim has nothing. */
 export const isProcedureReminding = ({ state, claimId }: Procedure): boolean =>
   state !== 'abandoned' && !(state === 'done' && claimId !== null);

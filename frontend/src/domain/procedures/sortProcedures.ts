@@ -1,5 +1,5 @@
 import type { Deadline } from '../deadlines/deadline';
-import { listOpenDeadlines, type Procedure } from './procedure';
+import { isProcedureUnfinished, listOpenDeadlines, type Procedure } from './procedure';
 
 export interface ProcedureSummary {
   procedure: Procedure;
@@ -45,4 +45,4 @@ export const sortProcedures = (
 
 /** True while the procedure needs the user: it is unfinished, or still has a deadline. */
 export const isProcedurePending = ({ procedure, nextDeadline }: ProcedureSummary): boolean =>
-  nextDeadline !== null || procedure.state === 'todo' || procedure.state === 'in_progress';
+  nextDeadline !== null || isProcedureUnfinished(procedure);

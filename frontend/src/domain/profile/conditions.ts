@@ -10,11 +10,6 @@ export const isTrue = (field: string): Condition => ({ field, test: answer => an
 
 export const isFalse = (field: string): Condition => ({ field, test: answer => answer === false });
 
-export const isPositive = (field: string): Condition => ({
-  field,
-  test: answer => (answer as number) > 0,
-});
-
 /** Holds when the multiple-choice `field` contains at least one of `values`. */
 export const includesAny = (field: string, ...values: string[]): Condition => ({
   field,

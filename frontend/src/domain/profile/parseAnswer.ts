@@ -1,7 +1,7 @@
 import { getAge } from '../elapsedTime';
 import { formatNumber } from '../text/formatNumber';
 import { type AmountError, MAX_AMOUNT, parseAmount } from '../text/parseAmount';
-import { type DateError, parseDate } from '../text/parseDate';
+import { type DateError, parseDate, parsePastDate } from '../text/parseDate';
 import type { FieldControl } from './fieldDefinition';
 import { isKnownPostcode } from './postcodes';
 import { type FieldName, getField } from './registry';
@@ -65,9 +65,8 @@ const parseIntegerAnswer = (text: string, { min = 0, max }: Control<'integer'>) 
 };
 
 const parseDateAnswer = (text: string, { range }: Control<'date'>, today: string) => {
-  const date = parseDate(text);
+  const date = range === 'any' ? parseDate(text) : parsePastDate(text, today);
   if (!date.isValid) return reject(date.error);
-  if (range !== 'any' && date.value > today) return reject('date_future');
   const age = getAge(date.value, today);
   return range === 'birth' && (age < MIN_PLAUSIBLE_AGE || age > MAX_PLAUSIBLE_AGE)
     ? reject('birth_date_implausible')

@@ -3,6 +3,7 @@ import { planDatedDeadlines } from '../deadlines/planTemplateDeadline';
 import {
   findPlannedProcedure,
   getChecklistKey,
+  isProcedureUnfinished,
   listOpenDeadlines,
   type Procedure,
 } from '../procedures/procedure';
@@ -33,8 +34,6 @@ export interface Summary {
   documents: SummaryDocument[];
   deadlines: SummaryDeadline[];
 }
-
-const isPending = ({ state }: Procedure): boolean => state === 'todo' || state === 'in_progress';
 
 /** Lists each document once, those that several claims need first. */
 const mergeDocuments = (
@@ -71,7 +70,7 @@ export const collectSummary = (
 
   const labelsByChecklist = new Map([
     ...procedures
-      .filter(isPending)
+      .filter(isProcedureUnfinished)
       .map(procedure => [getChecklistKey(procedure), procedure.documents] as const),
     ...unstartedRows
       .filter(({ benefit }) => !benefit.isAutomatic)

@@ -44,3 +44,11 @@ export const parseDate = (text: string): ParseResult<string, DateError> => {
     ? { isValid: false, error: 'date_impossible' }
     : { isValid: true, value: isoDate };
 };
+
+export const parsePastDate = (
+  text: string,
+  today: string
+): ParseResult<string, DateError | 'date_future'> => {
+  const date = parseDate(text);
+  return date.isValid && date.value > today ? { isValid: false, error: 'date_future' } : date;
+};

@@ -6,13 +6,8 @@ import Button from '../../components/common/Button';
 import ChoiceField from '../../components/common/ChoiceField';
 import DateField from '../../components/common/DateField';
 import Screen from '../../components/common/Screen';
-import {
-  findRegime,
-  listNoticeKinds,
-  type NoticeKind,
-  parseReceivedDate,
-  REGIMES,
-} from '../../domain/agency/notice';
+import { findRegime, listNoticeKinds, type NoticeKind, REGIMES } from '../../domain/agency/notice';
+import { parsePastDate } from '../../domain/text/parseDate';
 import { useScrollToTarget } from '../../hooks/useScrollToTarget';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,7 +23,7 @@ const AgencyReplyScreen = ({ navigation, route }: ScreenProps<'AgencyReply'>) =>
 
   const kinds = listNoticeKinds(regime);
   const kind = kinds.find(value => value === selectedKind);
-  const date = parseReceivedDate(dateText, useToday());
+  const date = parsePastDate(dateText, useToday());
   const areErrorsShown = requestCount > 0;
 
   const getChoiceError = (value: unknown) =>
