@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../hooks/assistant/useConversation';
@@ -18,10 +17,8 @@ interface Props {
 
 const PhotoSheet = ({ capture, conversation }: Props) => {
   const { t } = useTranslation('assistant');
-  // A sheet covers the whole navigator: it hides while the Paywall is open, and keeps its photo.
-  const isFocused = useIsFocused();
   const { state, showSources, capturePhoto, closeCapture } = capture;
-  if (state.step === 'closed' || !isFocused) return null;
+  if (state.step === 'closed') return null;
 
   // Closing deletes the photo, which neither a running upload nor a retry could then read.
   const handleClose = () => {

@@ -47,7 +47,7 @@ const ClaimResult = ({ type, assessment }: Props) => {
           ))}
         </AmountCard>
       ) : (
-        <Card aria-live="polite">
+        <Card aria-live="polite" collapsable={false}>
           <AppText variant="heading">{t(`result.status.${assessment.status}`)}</AppText>
           <AppText>{translate(assessment.reason)}</AppText>
           {assessment.sourceUrl !== undefined && (

@@ -41,7 +41,7 @@ const GainCard = ({ before, after, isChanged, onAsk }: Props) => {
   const totalLabel = t(isChanged ? 'gain.unchanged' : 'gain.today');
 
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" collapsable={false}>
       <AmountCard
         label={isGainShown ? t(gain > 0 ? 'gain.more' : 'gain.less') : totalLabel}
         amount={formatWholeEuros(isGainShown ? Math.abs(gain) : resources)}

@@ -1,6 +1,5 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { getQuestion } from '../../domain/profile/questions';
 import type { FieldName, Profile } from '../../domain/profile/registry';
@@ -28,8 +27,6 @@ const QuestionPage = ({ header, fields, onAdvance, children }: Props) => {
   const form = useAnswerForm(fields, profile);
   const questions = fields.map(name => getQuestion(name, profile));
   const title = questions[0]?.question ?? '';
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   const submit = () => {
     const answers = form.validate();
