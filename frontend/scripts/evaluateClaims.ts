@@ -1,13 +1,12 @@
 import { existsSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { releaseSchema } from '../src/domain/content/releaseSchema';
 import { evaluateClaimLine } from './claims/evaluateClaimLine';
 import { readContentDirectory } from './content/readContentDirectory';
+import { resolveArgumentPath } from './resolveArgumentPath';
 
 const [fileArgument] = process.argv.slice(2);
-// npm runs scripts from the package root, and gives the caller's directory in INIT_CWD.
-const filePath = fileArgument && path.resolve(process.env.INIT_CWD ?? '', fileArgument);
+const filePath = fileArgument && resolveArgumentPath(fileArgument);
 if (!filePath || !existsSync(filePath)) {
   console.error(`usage: evaluate:claims FILE (no such file: ${filePath ?? 'none given'})`);
   process.exit(2);

@@ -1,21 +1,18 @@
-import path from 'node:path';
-
 import { releaseSchema } from '../src/domain/content/releaseSchema';
 import { readContentDirectory } from './content/readContentDirectory';
+import { getMedian } from './getMedian';
 import { type CaseReport, evaluateCase, scoreCases } from './households/evaluateCase';
 import { readCases } from './households/readCases';
+import { resolveArgumentPath } from './resolveArgumentPath';
 
 const LISTED_FAILURE_COUNT = 5;
 
-const getMedianMaybeCount = (reports: CaseReport[]): number | undefined =>
-  reports
-    .map(({ statuses }) => Object.values(statuses).filter(status => status === 'maybe').length)
-    .sort((first, second) => first - second)[Math.floor(reports.length / 2)];
+const countMaybeResults = ({ statuses }: CaseReport): number =>
+  Object.values(statuses).filter(status => status === 'maybe').length;
 
 const evaluateFile = (filePath: string | undefined): void => {
   if (filePath === undefined) throw new Error('usage: npm run evaluate:households -- FILE');
-  // npm starts scripts in the package's directory and gives the caller's in INIT_CWD.
-  const cases = readCases(path.resolve(process.env.INIT_CWD ?? '.', filePath));
+  const cases = readCases(resolveArgumentPath(filePath));
   const release = releaseSchema.parse(readContentDirectory());
   const reports = cases.map(householdCase => evaluateCase(householdCase, release));
   for (const report of reports) console.log(JSON.stringify(report));
@@ -26,7 +23,7 @@ const evaluateFile = (filePath: string | undefined): void => {
     const failures = failedIds.slice(0, LISTED_FAILURE_COUNT).join(' ');
     console.error(`${code}: ${matchCount}/${checkedCount} (${percentage}%) ${failures}`.trim());
   }
-  console.error(`median count of "maybe" results: ${getMedianMaybeCount(reports) ?? 0}`);
+  console.error(`median count of "maybe" results: ${getMedian(reports.map(countMaybeResults))}`);
 };
 
 try {
