@@ -39,7 +39,7 @@ const FUND_WORDING = {
 };
 
 /** Recipients follow service-public.fr sheets F19778, F2882, F31592 and F12214, or the cited article. */
-export const WORDING: Record<Regime, RegimeWording> = {
+export const REGIME_WORDING: Record<Regime, RegimeWording> = {
   rsa: {
     ...FUND_WORDING,
     benefit: 'mon revenu de solidarité active',

@@ -7,7 +7,7 @@ import { formatDate } from '../text/formatDate';
 import { formatEuros, formatExactEuros } from '../text/formatNumber';
 import { parseAmount } from '../text/parseAmount';
 import type { AgencyCase, NoticeKind, Reply, ReplyKind } from './notice';
-import { WORDING } from './regimeWording';
+import { REGIME_WORDING } from './regimeWording';
 
 const NOTICE_NAMES: Record<NoticeKind, string> = {
   overpayment: 'notification de trop-perçu',
@@ -37,7 +37,7 @@ export const planInstalments = ({ amountText, monthlyPaymentText }: AgencyCase) 
 
 /** Returns the stored reply of `kind`, or a new one addressed to the body that decides on it. */
 export const getReply = ({ notice, replies }: AgencyCase, kind: ReplyKind): Reply => {
-  const { agency, appealBody, remissionBody } = WORDING[notice.regime];
+  const { agency, appealBody, remissionBody } = REGIME_WORDING[notice.regime];
   const name = {
     appeal: appealBody,
     remission: remissionBody,
@@ -54,7 +54,7 @@ export const getReply = ({ notice, replies }: AgencyCase, kind: ReplyKind): Repl
 
 const describeNotice = ({ notice, amountText }: AgencyCase): string => {
   const amount = notice.kind === 'decision' ? null : readPositiveAmount(amountText);
-  const receipt = `J’ai reçu le ${formatDate(notice.receivedDate)} une ${NOTICE_NAMES[notice.kind]} concernant ${WORDING[notice.regime].benefit}.`;
+  const receipt = `J’ai reçu le ${formatDate(notice.receivedDate)} une ${NOTICE_NAMES[notice.kind]} concernant ${REGIME_WORDING[notice.regime].benefit}.`;
   return amount === null ? receipt : `${receipt} Elle porte sur ${formatExactEuros(amount)}.`;
 };
 
@@ -100,7 +100,7 @@ export const writeReply = (
   profile: Profile
 ): LetterContent => {
   const { notice } = agencyCase;
-  const wording = WORDING[notice.regime];
+  const wording = REGIME_WORDING[notice.regime];
   const { appealName, remissionBasis } = wording;
   const appealBasis =
     notice.kind === 'overpayment'

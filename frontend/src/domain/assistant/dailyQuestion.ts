@@ -13,7 +13,7 @@ export const dailyAnswerSchema = z.object({
 
 export type DailyAnswer = z.infer<typeof dailyAnswerSchema>;
 
-/** Returns the question dated `today`, or else the day's turn among those not dated later. */
+/** Returns the question dated `today`, or else the next in the rotation of those not dated later. */
 export const selectDailyQuestionId = (
   questions: Release['dailyQuestions'],
   today: string

@@ -25,7 +25,7 @@ export type ValueResult<Value> = ParseResult<Value, ClaimInputError>;
 
 const accept = <Value>(value: Value): ValueResult<Value> => ({ isValid: true, value });
 
-const refuse = (error: ClaimInputError): ValueResult<never> => ({ isValid: false, error });
+const reject = (error: ClaimInputError): ValueResult<never> => ({ isValid: false, error });
 
 /** The form supplies text, and a data file may supply numbers: both take the same path. */
 const convertToText = (raw: unknown): string =>
@@ -43,12 +43,12 @@ export const parsePercent = (raw: unknown): ValueResult<number> => {
   const result = parseAmount(convertToText(raw).replace('%', ''));
   return result.isValid && result.value > 0 && result.value <= 100
     ? accept(result.value / 100)
-    : refuse('percent_invalid');
+    : reject('percent_invalid');
 };
 
 export const parseCount = (raw: unknown): ValueResult<number> => {
   const text = convertToText(raw).trim();
-  return COUNT_PATTERN.test(text) ? accept(Number(text)) : refuse('count_invalid');
+  return COUNT_PATTERN.test(text) ? accept(Number(text)) : reject('count_invalid');
 };
 
 export const parseEventDate = (raw: unknown, evaluationDate: string): ValueResult<string> =>
@@ -59,5 +59,5 @@ export const parseOption = <Option>(
   options: readonly Option[]
 ): ValueResult<Option> => {
   const option = options.find(candidate => candidate === raw);
-  return option === undefined ? refuse('choice_required') : accept(option);
+  return option === undefined ? reject('choice_required') : accept(option);
 };

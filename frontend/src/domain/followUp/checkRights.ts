@@ -33,7 +33,7 @@ export const getProfileKey = (profile: Profile): string =>
 export const isReviewDue = (reviewDate: string | null, today: string): boolean =>
   reviewDate !== null && addToDate(reviewDate, { months: REVIEW_INTERVAL_MONTHS }) <= today;
 
-/** Returns null for a change that neither gives nor takes anything. */
+/** Returns null for a change that affects neither a right nor an amount. */
 export const getUpdateKind = ({
   before,
   after,
@@ -45,7 +45,7 @@ export const getUpdateKind = ({
   return after.amount > before.amount ? 'increased' : 'decreased';
 };
 
-const takeSnapshot = (profile: Profile, release: Release, date: string): RightsSnapshot => {
+const createSnapshot = (profile: Profile, release: Release, date: string): RightsSnapshot => {
   const readOutcome = createOutcomeReader(profile, release, date);
   return {
     profileKey: getProfileKey(profile),
@@ -109,7 +109,7 @@ export function* checkRights(
   const previous = state.snapshot?.profileKey === getProfileKey(profile) ? state.snapshot : null;
   if (previous?.date === today && previous.rulesetVersion === release.rulesetVersion) return null;
 
-  const snapshot = takeSnapshot(profile, release, today);
+  const snapshot = createSnapshot(profile, release, today);
   return {
     snapshot,
     reviewDate: previous ? state.reviewDate : today,

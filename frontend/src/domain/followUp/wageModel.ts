@@ -145,7 +145,7 @@ export const getWageStep = (highestWage: number): number => {
   return Math.max(MIN_WAGE_STEP, Math.ceil(step / WAGE_STEP_UNIT) * WAGE_STEP_UNIT);
 };
 
-/** Yields after each point. The current wage takes the place of the nearest inner point. */
+/** Yields after each point. The current wage replaces the nearest inner point. */
 export function* computeCurve(model: WageModel, wageStep: number): Generator<void, CurvePoint[]> {
   const { currentWage } = model;
   const currentIndex = currentWage === 0 ? 0 : Math.max(1, Math.round(currentWage / wageStep));

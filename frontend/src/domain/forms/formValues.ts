@@ -21,12 +21,18 @@ type Employment = NonNullable<Profile['employment']>;
 
 const CLAIMANT = { employmentField: 'employment', incomeField: 'monthlyNetIncome' } as const;
 const PARTNER = { employmentField: 'partnerEmployment', incomeField: 'partnerIncome' } as const;
-const WORKING: Employment[] = ['employed', 'fixed_term', 'self_employed', 'apprentice', 'student'];
+const WORKING_EMPLOYMENTS: Employment[] = [
+  'employed',
+  'fixed_term',
+  'self_employed',
+  'apprentice',
+  'student',
+];
 
 const createAnswer = (text: string): ClaimAnswer =>
   text === '' ? { state: 'inactive' } : { state: 'answered', text };
 
-const fromAnswer = (
+const createAnswerSource = (
   key: AnswerKey,
   kind: FormValue['kind'] = 'text',
   format: (text: string, profile: Profile) => string = text => text
@@ -38,8 +44,8 @@ const fromAnswer = (
   },
 });
 
-const fromAddress = (part: keyof AddressParts): ValueSource =>
-  fromAnswer('addressLine', 'text', text => splitAddress(text)[part]);
+const createAddressSource = (part: keyof AddressParts): ValueSource =>
+  createAnswerSource('addressLine', 'text', text => splitAddress(text)[part]);
 
 /** Forms ask for euros « sans les centimes ». */
 const sumAmounts = (names: FieldName[], profile: Profile): ClaimAnswer => {
@@ -54,7 +60,7 @@ const sumAmounts = (names: FieldName[], profile: Profile): ClaimAnswer => {
 };
 
 /** The profile has one main income, whose nature the employment decides. */
-const fromIncome = (
+const createIncomeSource = (
   { employmentField, incomeField }: typeof CLAIMANT | typeof PARTNER,
   employments: Employment[],
   additionalFields: FieldName[] = []
@@ -70,29 +76,33 @@ const fromIncome = (
 });
 
 const VALUE_SOURCES: Record<FormValueKey, ValueSource> = {
-  birthName: fromAnswer('birthName'),
-  firstNames: fromAnswer('firstNames'),
-  birthNameThenFirstNames: fromAnswer(
+  birthName: createAnswerSource('birthName'),
+  firstNames: createAnswerSource('firstNames'),
+  birthNameThenFirstNames: createAnswerSource(
     'fullName',
     'text',
     (_, { birthName, firstNames }) => `${birthName} ${firstNames}`
   ),
-  birthDate: fromAnswer('birthDate', 'date'),
-  partnerBirthDate: fromAnswer('partnerBirthDate', 'date'),
-  addressLine: fromAnswer('addressLine'),
-  streetNumber: fromAddress('streetNumber'),
-  streetName: fromAddress('streetName'),
-  addressComplement: fromAddress('addressComplement'),
-  postcode: fromAnswer('postcode'),
-  city: fromAnswer('city'),
-  fullAddress: fromAnswer('fullAddress'),
-  workIncome: fromIncome(CLAIMANT, WORKING, ['additionalWage']),
+  birthDate: createAnswerSource('birthDate', 'date'),
+  partnerBirthDate: createAnswerSource('partnerBirthDate', 'date'),
+  addressLine: createAnswerSource('addressLine'),
+  streetNumber: createAddressSource('streetNumber'),
+  streetName: createAddressSource('streetName'),
+  addressComplement: createAddressSource('addressComplement'),
+  postcode: createAnswerSource('postcode'),
+  city: createAnswerSource('city'),
+  fullAddress: createAnswerSource('fullAddress'),
+  workIncome: createIncomeSource(CLAIMANT, WORKING_EMPLOYMENTS, ['additionalWage']),
   // `additionalPension` mixes retirement and invalidity pensions, which have separate boxes.
-  retirementIncome: fromIncome(CLAIMANT, ['retired']),
-  unemploymentIncome: fromIncome(CLAIMANT, ['jobseeker'], ['additionalUnemploymentBenefit']),
-  partnerWorkIncome: fromIncome(PARTNER, WORKING),
-  partnerRetirementIncome: fromIncome(PARTNER, ['retired']),
-  partnerUnemploymentIncome: fromIncome(PARTNER, ['jobseeker']),
+  retirementIncome: createIncomeSource(CLAIMANT, ['retired']),
+  unemploymentIncome: createIncomeSource(
+    CLAIMANT,
+    ['jobseeker'],
+    ['additionalUnemploymentBenefit']
+  ),
+  partnerWorkIncome: createIncomeSource(PARTNER, WORKING_EMPLOYMENTS),
+  partnerRetirementIncome: createIncomeSource(PARTNER, ['retired']),
+  partnerUnemploymentIncome: createIncomeSource(PARTNER, ['jobseeker']),
   childSupport: { kind: 'amount', read: profile => sumAmounts(['monthlyChildSupport'], profile) },
 };
 

@@ -10,7 +10,7 @@ export interface RankedQuestion {
 
 /**
  * Weighs a benefit by what it pays in a year. While its amount depends on a missing answer, the
- * highest amount of its scenarios stands in: good enough to order questions, never to be shown.
+ * highest amount of its scenarios replaces it, only to order the questions.
  */
 const estimateAnnualValue = ({ benefit, potentialAmount }: ResultRow): number => {
   if (benefit.period === 'loan_or_guarantee') return 0;

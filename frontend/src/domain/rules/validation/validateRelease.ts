@@ -22,7 +22,7 @@ export const validateRelease = (data: unknown, date: string): ValidationError[] 
   return [
     ...schemaErrors,
     ...ruleErrors,
-    // A faulty rule would fail every scenario that reads it and bury its own error.
+    // A faulty rule would fail every scenario that reads it and hide its own error among theirs.
     ...(ruleErrors.length === 0 ? checkScenarios(release) : []),
     ...checkPlaceholders(release),
     ...checkReferences(release),
