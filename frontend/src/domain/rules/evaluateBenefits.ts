@@ -120,6 +120,8 @@ export const evaluateReceivedBenefits = (
   date: string,
   receivedCodes: string[]
 ): BenefitResult[] => {
+  if (receivedCodes.length === 0) return [];
+
   const evaluator = new Evaluator(profile, ruleset, date);
   for (const code of Object.keys(ruleset.benefits)) {
     if (receivedCodes.includes(code)) continue;
