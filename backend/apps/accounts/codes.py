@@ -12,6 +12,7 @@ from django.utils import timezone
 from apps.accounts.errors import EmailUnavailableError, InvalidCodeError
 from apps.accounts.models import SignInCode
 from apps.core.digests import compute_keyed_digest
+from apps.core.errors import InvalidRequestError
 from apps.core.rate_limits import enforce_rate_limits
 
 logger = logging.getLogger(__name__)
@@ -35,6 +36,10 @@ def send_code(*, email: str, requester_digest: str, address: str, template_name:
         # The text of an SMTP error can contain the recipient's address.
         logger.error("Code not sent: %s", type(error).__name__)
         raise EmailUnavailableError from None
+    except ValueError:
+        # Django's validator accepts addresses that its mailer cannot encode, such as a domain
+        # pasted with an invisible character.
+        raise InvalidRequestError(fields={"email": ["invalid"]}) from None
 
     SignInCode.objects.update_or_create(
         requester_digest=requester_digest,

@@ -7,7 +7,7 @@ from django.shortcuts import render
 from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_http_methods
 
-from apps.accounts.forms import DeletionCodeForm, DeletionEmailForm
+from apps.accounts.forms import INVALID_EMAIL_MESSAGE, DeletionCodeForm, DeletionEmailForm
 from apps.accounts.services import delete_account_with_code, request_deletion_code
 from apps.core.errors import ApiError, ErrorCode
 from apps.core.rate_limits import get_client_address
@@ -19,6 +19,7 @@ RESULT_TEMPLATE = "accounts/deletion_result.html"
 ERROR_MESSAGES = {
     ErrorCode.EMAIL_UNAVAILABLE: "L’e-mail n’a pas pu partir. Réessayez dans quelques minutes.",
     ErrorCode.INVALID_CODE: "Code incorrect ou expiré.",
+    ErrorCode.INVALID_REQUEST: INVALID_EMAIL_MESSAGE,
     ErrorCode.RATE_LIMITED: "Trop de tentatives. Réessayez plus tard.",
     ErrorCode.STAFF_ACCOUNT: "Seul un administrateur peut supprimer un compte de la rédaction.",
 }

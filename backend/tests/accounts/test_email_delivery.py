@@ -5,6 +5,7 @@ from email import message_from_bytes, policy
 import pytest
 from aiosmtpd.controller import Controller
 
+from apps.accounts.forms import INVALID_EMAIL_MESSAGE
 from tests.accounts.sign_in_steps import EMAIL, post_code, post_code_request, sign_in
 
 
@@ -71,3 +72,17 @@ def test_sign_in_logs_no_address_or_token(api_client, caplog):
 
     assert EMAIL not in caplog.text
     assert token not in caplog.text
+
+
+@pytest.mark.usefixtures("inbox")
+@pytest.mark.parametrize("email", ["camille@example\u200e.org", "=?utf-8?q?=0a?=@example.org"])
+def test_address_that_cannot_be_encoded_is_an_invalid_field(api_client, email):
+    response = post_code_request(api_client, email)
+
+    assert (response.status_code, response.json()["fields"]) == (400, {"email": ["invalid"]})
+
+
+def test_deletion_page_refuses_an_address_that_cannot_be_encoded(db, client):
+    response = client.post("/account/delete", {"email": "camille@example\u200e.org"})
+
+    assert response.context["form"].errors == {"email": [INVALID_EMAIL_MESSAGE]}

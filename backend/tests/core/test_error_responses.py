@@ -16,6 +16,7 @@ JSON = "application/json"
         pytest.param("[" * 100_000, JSON, id="deep nesting"),
         pytest.param(f'{{"email": {"9" * 5000}}}', JSON, id="huge number"),
         pytest.param(f'{{"email": "a@b.fr", "x": "{"a" * 3_000_000}"}}', JSON, id="oversized"),
+        pytest.param(b"{}", f"{JSON}; charset=rot13", id="non-text charset"),
         pytest.param("email=a@b.fr", "text/plain", id="unsupported type"),
     ],
 )
