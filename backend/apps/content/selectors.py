@@ -1,3 +1,4 @@
+import threading
 from dataclasses import dataclass
 from datetime import date
 from functools import lru_cache
@@ -10,10 +11,13 @@ from apps.content import content_tool
 from apps.content.models import ContentRelease, FormFile
 from apps.content.snapshots import JsonObject, Section
 
+# lru_cache lets simultaneous misses each build an object, and each object trains a classifier.
+_assistant_content_lock = threading.Lock()
+
 
 @dataclass(frozen=True, eq=False)
 class AssistantContent:
-    """Hashed by identity, so that it can be the key of a cache."""
+    """Compared by identity: a new object makes the assistant train a new classifier."""
 
     version: str
     sheets: dict[str, JsonObject]
@@ -55,7 +59,10 @@ def load_assistant_content(release_id: UUID, on_date: date) -> AssistantContent:
 def get_assistant_content() -> AssistantContent | None:
     """Return the active sheets rendered for today: one object per release and date."""
     release = get_active_release()
-    return load_assistant_content(release.id, timezone.localdate()) if release else None
+    if release is None:
+        return None
+    with _assistant_content_lock:
+        return load_assistant_content(release.id, timezone.localdate())
 
 
 @lru_cache(maxsize=2)

@@ -7,8 +7,11 @@ from apps.assistant.retrieval import cache
 from apps.assistant.retrieval.classifier import SheetClassifier
 from apps.assistant.retrieval.index import Query
 from apps.assistant.retrieval.tokenizer import Tokenizer, encode_phonetically, split_words
-from apps.content.selectors import AssistantContent
+from apps.content.selectors import AssistantContent, get_assistant_content
 from tests.assistant.factories import build_sheets
+from tests.concurrency import run_concurrently
+from tests.content.factories import create_active_release
+from tests.content.samples import copy_sample_sections
 
 
 @pytest.mark.parametrize("text", ["le RSA", "le r s a", "le R.S.A.", "le r-s-a"])
@@ -89,3 +92,22 @@ def test_follow_up_on_the_real_sheets(
 
     assert reply.sheet_id == expected_sheet_id
     assert expected_word in reply.text
+
+
+@pytest.mark.django_db(transaction=True)
+def test_simultaneous_requests_share_one_rendering_of_the_sheets():
+    create_active_release(**copy_sample_sections())
+
+    contents = run_concurrently(lambda _: get_assistant_content(), range(4))
+
+    assert len(set(contents)) == 1
+
+
+def test_simultaneous_rankings_equal_sequential_ones():
+    sheets = build_sheets()
+    classifier = SheetClassifier(AssistantContent("1", sheets, {}))
+    questions = [text for sheet in sheets.values() for text in sheet["sampleQuestions"]]
+
+    rankings = run_concurrently(classifier.rank_question, questions)
+
+    assert rankings == [classifier.rank_question(question) for question in questions]
