@@ -41,6 +41,8 @@ def create_topic(*, caller: Caller, client_id: UUID, message: Message) -> Messag
     _enforce_message_limits(caller, message)
     topics = _select_topics(caller).filter(client_id=client_id)
     topic = topics.first()
+    if topic is not None and message.photo is None:
+        return MessageResult(_get_first_answer(topic), letter=None)
     if topic is None:
         try:
             check_topic_quota(caller=caller)
@@ -121,12 +123,10 @@ def _enforce_message_limits(caller: Caller, message: Message) -> None:
 def _interpret_message(index: SheetIndex, message: Message) -> tuple[Query, LetterDetails | None]:
     if message.sheet_id is not None and message.sheet_id not in index.sheets:
         raise UnknownSourceError
+    choice = Ranking.from_choice(message.sheet_id) if message.sheet_id else None
     if message.photo is None:
-        query = Query(message.text, index.rank_question(message.text), is_typed=True)
-        letter = None
-    else:
-        letter_text = read_uploaded_photo(message.photo)
-        query, letter = analyze_letter(index, letter_text, message.text, timezone.localdate())
-    if message.sheet_id is not None:
-        query = Query(query.text, Ranking.from_choice(message.sheet_id))
-    return query, letter
+        ranking = choice or index.rank_question(message.text)
+        return Query(message.text, ranking, is_typed=choice is None), None
+    letter_text = read_uploaded_photo(message.photo)
+    query, letter = analyze_letter(index, letter_text, message.text, timezone.localdate())
+    return Query(query.text, choice or query.ranking), letter

@@ -54,11 +54,13 @@ class LockedQuota:
 
     def consume_topic(self) -> None:
         """Count one topic for the installation and the user, or raise QuotaExceededError."""
-        status = _read_status(installation_digest=self.installation.id_digest, user=self.user)
-        _check_status(status)
+        month_key = get_current_month_key()
+        if _count_topics(self.entitlements, month_key) >= FREE_TOPIC_LIMIT:
+            digest = self.installation.id_digest
+            _check_status(_read_status(installation_digest=digest, user=self.user))
         for entitlement in self.entitlements:
-            topics_used = _count_topics([entitlement], status.month_key) + 1
-            _save_count(entitlement, topics_used=topics_used, month_key=status.month_key)
+            topics_used = _count_topics([entitlement], month_key) + 1
+            _save_count(entitlement, topics_used=topics_used, month_key=month_key)
         if self.user is not None:
             notify_entitlement_changed(user_id=self.user.id)
 

@@ -1,18 +1,22 @@
 from collections import Counter
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 
 from apps.assistant.models import Topic
+from apps.content.content_tool import ContentToolError
 from tests.accounts.factories import UserFactory
 from tests.assistant.factories import (
     DEPOSIT_QUESTION,
     RSA_ELIGIBILITY,
     RSA_QUESTION,
     RSA_SUMMARY,
+    build_sheets,
 )
 from tests.clients import create_api_client
 from tests.concurrency import run_concurrently
+from tests.content.factories import create_active_release
 from tests.entitlements.factories import EntitlementFactory, PurchaseFactory
 
 
@@ -174,3 +178,22 @@ def test_simultaneous_retries_of_the_last_topic_all_succeed(release, installatio
     clients = [create_api_client(installation_id=installation_id) for _ in range(10)]
 
     assert post_concurrently(clients, [uuid4()] * 10) == {201: 1, 200: 9}
+
+
+def test_retry_returns_the_stored_answer_after_its_sheet_is_withdrawn(post_topic):
+    body = {"id": str(uuid4()), "text": RSA_QUESTION, "sourceId": "rsa"}
+    first_response = post_topic(**body)
+    create_active_release(sheets={"birth_bonus": build_sheets()["birth_bonus"]})
+
+    response = post_topic(**body)
+
+    assert (response.status_code, response.json()) == (200, first_response.json())
+
+
+def test_failing_content_tool_gives_content_unavailable(post_topic, monkeypatch):
+    build_content = Mock(side_effect=ContentToolError("node is not installed"))
+    monkeypatch.setattr("apps.content.selectors.build_assistant_content", build_content)
+
+    response = post_topic(text=RSA_QUESTION)
+
+    assert (response.status_code, response.json()["code"]) == (503, "content_unavailable")

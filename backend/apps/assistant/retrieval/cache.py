@@ -8,6 +8,7 @@ from django.db import DatabaseError, connection
 
 from apps.assistant.retrieval.classifier import SheetClassifier
 from apps.assistant.retrieval.index import SheetIndex
+from apps.content.content_tool import ContentToolError
 from apps.content.errors import ContentUnavailableError
 from apps.content.selectors import AssistantContent, get_assistant_content
 
@@ -44,7 +45,11 @@ classifier_cache = ClassifierCache()
 
 
 def get_sheet_index() -> SheetIndex:
-    content = get_assistant_content()
+    try:
+        content = get_assistant_content()
+    except ContentToolError as error:
+        logger.error("Sheets not rendered: %s", error)
+        raise ContentUnavailableError("The published sheets cannot be rendered.") from error
     if content is None or not content.sheets:
         raise ContentUnavailableError
     return SheetIndex(content.sheets, classifier_cache.get_classifier(content))
