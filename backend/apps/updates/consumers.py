@@ -4,6 +4,7 @@ from typing import Any
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from django.db import InterfaceError, OperationalError
 from redis import RedisError
 from rest_framework.exceptions import ValidationError
 
@@ -57,8 +58,10 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
         # disconnect() is skipped when the channel layer fails, so the timer is cancelled here.
         try:
             await super().__call__(*args, **kwargs)
-        except RedisError as error:
-            logger.warning("Socket closed without Redis: %s", type(error).__name__)
+        except (RedisError, OperationalError, InterfaceError) as error:
+            logger.warning(
+                "Socket closed, Redis or PostgreSQL unavailable: %s", type(error).__name__
+            )
             await self.close(TRY_AGAIN_CLOSE_CODE)
         finally:
             self._cancel_close()

@@ -1,12 +1,12 @@
 from contextlib import asynccontextmanager
-from unittest.mock import AsyncMock
+from unittest.mock import AsyncMock, Mock
 from uuid import uuid4
 
 import pytest
 from channels.db import database_sync_to_async
 from channels.layers import InMemoryChannelLayer
 from channels.testing import WebsocketCommunicator
-from django.db import connections, transaction
+from django.db import OperationalError, connections, transaction
 from redis import RedisError
 
 from apps.accounts.tokens import create_session_token
@@ -154,6 +154,15 @@ async def test_socket_asks_to_try_again_when_redis_is_down(monkeypatch):
 
     async with open_socket() as socket:
         await socket.send_json_to({"installationId": str(uuid4())})
+
+        assert await receive_close_code(socket) == 1013
+
+
+async def test_socket_asks_to_try_again_when_the_database_is_down(monkeypatch):
+    monkeypatch.setattr(consumers, "authenticate_token", Mock(side_effect=OperationalError))
+
+    async with open_socket() as socket:
+        await socket.send_json_to({"installationId": str(uuid4()), "token": "any"})
 
         assert await receive_close_code(socket) == 1013
 
