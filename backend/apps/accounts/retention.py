@@ -1,5 +1,6 @@
 """Deletion of expired records. Reads check expiry themselves, so a late run is harmless."""
 
+from contextlib import suppress
 from datetime import timedelta
 
 from django.contrib.sessions.models import Session
@@ -42,5 +43,7 @@ def delete_orphaned_photos() -> None:
         return  # The directory is created with the first photo.
 
     for name in names:
-        if storage.get_modified_time(name) <= timezone.now() - PHOTO_RETENTION:
-            storage.delete(name)
+        # A request in progress can delete its own photo after the listing.
+        with suppress(FileNotFoundError):
+            if storage.get_modified_time(name) <= timezone.now() - PHOTO_RETENTION:
+                storage.delete(name)

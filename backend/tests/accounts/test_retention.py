@@ -84,6 +84,17 @@ def test_only_photos_older_than_an_hour_are_deleted(clock):
     assert storages["photos"].listdir("") == ([], ["recent.jpg"])
 
 
+def test_photo_deleted_after_the_listing_does_not_stop_the_task(clock, monkeypatch):
+    storage = storages["photos"]
+    storage.save("old.jpg", ContentFile(b"photo"))
+    monkeypatch.setattr(storage, "listdir", lambda path: ([], ["deleted.jpg", "old.jpg"]))
+    clock.shift(3600)
+
+    delete_expired_records()
+
+    assert not storage.exists("old.jpg")
+
+
 def test_every_scheduled_task_exists():
     celery_app.loader.import_default_modules()
 

@@ -236,3 +236,14 @@ def test_new_map_entry_applies_to_every_benefit(template, editor_client):
         "label": "Signature",
         "layout": "manual",
     }
+
+
+def test_editor_is_told_when_a_stored_file_is_missing(editor_client):
+    template = create_template()
+    document = form_files.read_pdf(BytesIO(PINNED_PDF))
+    stored_file = form_files.store_form_file(template_slug="claim", document=document).file
+    stored_file.storage.delete(stored_file.name)
+
+    response = editor_client.get(get_item_url(template, "file", PINNED_SHA256), follow=True)
+
+    assert "Ce fichier a disparu du serveur." in read_text(response)

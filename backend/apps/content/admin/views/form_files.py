@@ -1,5 +1,5 @@
 from django.contrib import messages
-from django.http import FileResponse, HttpRequest, HttpResponse
+from django.http import FileResponse, HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import get_object_or_404, redirect
 
 from apps.content.admin.forms.form_templates import PdfUploadForm
@@ -62,8 +62,11 @@ class FormFilesView(ItemView):
 
 
 class FormFileDownloadView(ItemView):
-    def get(self, request: HttpRequest, item_id: int, sha256: str) -> FileResponse:
+    def get(self, request: HttpRequest, item_id: int, sha256: str) -> HttpResponseBase:
         form_file = get_object_or_404(FormFile, template_slug=self.item.slug, sha256=sha256)
-        return FileResponse(
-            form_file.file.open("rb"), as_attachment=True, filename=f"{self.item.slug}.pdf"
-        )
+        try:
+            stream = form_file.file.open("rb")
+        except FileNotFoundError:
+            messages.error(request, "Ce fichier a disparu du serveur. Envoyez-le à nouveau.")
+            return redirect(get_item_url(self.item, "files"))
+        return FileResponse(stream, as_attachment=True, filename=f"{self.item.slug}.pdf")
