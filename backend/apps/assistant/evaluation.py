@@ -3,18 +3,23 @@
 from collections.abc import Sequence
 
 from django.conf import settings
+from django.core.management.base import CommandError
 from django.utils import timezone
 
 from apps.assistant.retrieval.classifier import SheetClassifier
 from apps.assistant.retrieval.index import SheetIndex
 from apps.assistant.retrieval.ranking import Outcome, Ranking
-from apps.content.directory import read_content_directory
+from apps.content.content_tool import ContentToolError
+from apps.content.directory import ContentFileError, read_content_directory
 from apps.content.selectors import AssistantContent, build_assistant_content
 
 
 def read_directory_content() -> AssistantContent:
-    snapshot = read_content_directory(settings.CONTENT_DIRECTORY)
-    return build_assistant_content(snapshot, timezone.localdate())
+    try:
+        snapshot = read_content_directory(settings.CONTENT_DIRECTORY)
+        return build_assistant_content(snapshot, timezone.localdate())
+    except (ContentFileError, ContentToolError) as error:
+        raise CommandError(str(error)) from error
 
 
 def build_directory_index() -> SheetIndex:

@@ -6,7 +6,7 @@ import pytest
 from django.core.management import CommandError, call_command
 
 from apps.assistant.management.commands import evaluate_letters, evaluate_questions
-from tests.assistant.factories import DATA_DIRECTORY
+from tests.assistant.factories import DATA_DIRECTORY, encode_image
 
 
 @pytest.fixture(autouse=True)
@@ -65,3 +65,43 @@ def test_unreadable_file_does_not_stop_the_evaluation(tmp_path, capsys):
     output = capsys.readouterr()
     assert json.loads(output.out)["slugs"] == []
     assert output.err == "broken.jpg: photo is not a JPEG file.\n"
+
+
+def test_png_file_is_reported(tmp_path, capsys):
+    (tmp_path / "letter.png").write_bytes(encode_image(image_format="PNG"))
+
+    call_command("evaluate_letters", tmp_path)
+
+    assert capsys.readouterr().err == "letter.png: photo is not a JPEG file.\n"
+
+
+@pytest.mark.parametrize(
+    ("labels", "expected_message"),
+    [("{", "not readable as JSON"), ('{"letter.jpg": {}}', "letter.jpg: expected")],
+)
+def test_invalid_letter_labels_are_refused(tmp_path, labels, expected_message):
+    (tmp_path / "letter.jpg").write_bytes(encode_image())
+    (tmp_path / "expected.json").write_text(labels)
+
+    with pytest.raises(CommandError, match=expected_message):
+        call_command("evaluate_letters", tmp_path)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_message"),
+    [
+        ("\n", "contains no question"),
+        ('{"question": "RSA", "acceptableSlugs": "rsa"}', "line 1: .* must be a list"),
+    ],
+)
+def test_invalid_question_file_is_refused(tmp_path, text, expected_message):
+    path = tmp_path / "questions.jsonl"
+    path.write_text(text)
+
+    with pytest.raises(CommandError, match=expected_message):
+        call_command("evaluate_questions", path)
+
+
+def test_missing_question_file_is_named(tmp_path):
+    with pytest.raises(CommandError, match=r"absent\.jsonl cannot be opened"):
+        call_command("evaluate_questions", tmp_path / "absent.jsonl")

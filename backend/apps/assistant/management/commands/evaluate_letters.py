@@ -13,10 +13,13 @@ from apps.assistant.letters.photo import decode_photo
 from apps.assistant.retrieval.index import SheetIndex
 from apps.assistant.retrieval.ranking import Outcome
 from apps.assistant.serializers import LetterSerializer
-from apps.content.directory import read_json_object
+from apps.content.directory import ContentFileError, read_json_object
 from apps.core.errors import ApiError
 
 LABELS_FILE_NAME = "expected.json"
+# decode_photo refuses every format but JPEG, so that such a file is reported and not skipped.
+IMAGE_SUFFIXES = {".jpg", ".jpeg", ".png", ".heic", ".webp"}
+DETAIL_KEYS = ("sender", "amount", "deadline")
 
 
 class Command(BaseCommand):
@@ -27,11 +30,12 @@ class Command(BaseCommand):
         parser.add_argument("directory", type=Path)
 
     def handle(self, *args: Any, directory: Path, **options: Any) -> None:
-        paths = sorted(p for p in directory.glob("*") if p.suffix.lower() in {".jpg", ".jpeg"})
+        paths = sorted(
+            path for path in directory.glob("*") if path.suffix.lower() in IMAGE_SUFFIXES
+        )
         if not paths:
             raise CommandError(f"{directory} is not a directory with .jpg files")
-        labels_path = directory / LABELS_FILE_NAME
-        labels = read_json_object(labels_path) if labels_path.exists() else {}
+        labels = _read_labels(directory / LABELS_FILE_NAME)
 
         index = build_directory_index()
         scores = []
@@ -50,7 +54,7 @@ class Command(BaseCommand):
                 text = recognize_text(decode_photo(photo_file, path.stat().st_size))
         except OcrUnavailableError as error:
             raise CommandError(f"{error}: install Tesseract and its French data") from error
-        except ApiError as error:
+        except (ApiError, OSError) as error:
             self.stderr.write(f"{path.name}: {error}")
             return (), LetterDetails()
         query, letter = analyze_letter(index, text, "", timezone.localdate())
@@ -58,10 +62,21 @@ class Command(BaseCommand):
         return () if is_refused else query.ranking.best_sheet_ids, letter
 
 
+def _read_labels(path: Path) -> dict[str, Any]:
+    try:
+        labels = read_json_object(path) if path.exists() else {}
+    except ContentFileError as error:
+        raise CommandError(str(error)) from error
+    for file_name, label in labels.items():
+        if not isinstance(label, dict) or not isinstance(label.get("acceptableSlugs"), list):
+            raise CommandError(f'{path}, {file_name}: expected an "acceptableSlugs" list')
+    return labels
+
+
 def _matches_label(result: dict[str, Any], label: dict[str, Any]) -> bool:
     acceptable_ids, sheet_ids = label["acceptableSlugs"], result["slugs"]
     return (
         (sheet_ids[0] in acceptable_ids if sheet_ids else not acceptable_ids)
         and result["isSuspectedScam"] == (SCAM_SHEET_ID in acceptable_ids)
-        and all(result[field] == label[field] for field in ("sender", "amount", "deadline"))
+        and all(result[key] == label.get(key) for key in DETAIL_KEYS)
     )

@@ -35,7 +35,9 @@ class Command(BaseCommand):
 def read_question_cases(path: Path) -> list[dict[str, Any]]:
     try:
         lines = path.read_text(encoding="utf-8-sig").split("\n")
-    except (OSError, UnicodeDecodeError) as error:
+    except OSError as error:
+        raise CommandError(f"{path} cannot be opened: {error.strerror}") from error
+    except UnicodeDecodeError as error:
         raise CommandError(f"{path} is not readable as UTF-8 text: {error}") from error
 
     cases = []
@@ -48,5 +50,9 @@ def read_question_cases(path: Path) -> list[dict[str, Any]]:
             raise CommandError(f"{path}, line {line_number}: invalid JSON: {error}") from error
         if not isinstance(case, dict) or not isinstance(case.get("question"), str):
             raise CommandError(f'{path}, line {line_number}: expected a "question" string')
+        if not isinstance(case.get("acceptableSlugs") or [], list):
+            raise CommandError(f'{path}, line {line_number}: "acceptableSlugs" must be a list')
         cases.append(case)
+    if not cases:
+        raise CommandError(f"{path} contains no question")
     return cases
