@@ -1,6 +1,6 @@
 """Fit the weights of the assistant's classifier, and print its cross-validation scores.
 
-Each fold hides a quarter of the sheets' sample questions and of the exclusions from training.
+Each fold holds out a quarter of the sample questions and of the exclusions.
 """
 
 import os
@@ -28,21 +28,21 @@ Case = tuple[str, list[str]]
 
 
 def split_fold(content: AssistantContent, fold: int) -> tuple[AssistantContent, list[Case]]:
-    hidden_cases: list[Case] = []
+    held_out_cases: list[Case] = []
 
-    def hide_texts(texts: list[str], sheet_ids: list[str]) -> list[str]:
-        hidden_cases.extend((text, sheet_ids) for text in texts[fold::FOLD_COUNT])
+    def hold_out_texts(texts: list[str], sheet_ids: list[str]) -> list[str]:
+        held_out_cases.extend((text, sheet_ids) for text in texts[fold::FOLD_COUNT])
         return [text for index, text in enumerate(texts) if index % FOLD_COUNT != fold]
 
     sheets = {
-        sheet_id: sheet | {"sampleQuestions": hide_texts(sheet["sampleQuestions"], [sheet_id])}
+        sheet_id: sheet | {"sampleQuestions": hold_out_texts(sheet["sampleQuestions"], [sheet_id])}
         for sheet_id, sheet in content.sheets.items()
     }
     search_lists = {
-        list_id: item | {"exclusions": hide_texts(item.get("exclusions", []), [])}
+        list_id: item | {"exclusions": hold_out_texts(item.get("exclusions", []), [])}
         for list_id, item in content.search_lists.items()
     }
-    return replace(content, sheets=sheets, search_lists=search_lists), hidden_cases
+    return replace(content, sheets=sheets, search_lists=search_lists), held_out_cases
 
 
 def print_weights(samples: list[tuple[Signals, list[str]]], sheet_ids: list[str]) -> None:

@@ -25,7 +25,9 @@ _AGENCY = (
     r"\bcaf\b|ameli(?![eo])|vitale|assurance.?maladie|\bcpam\b|france.?travail|pole.?emploi|crous|"
     r"\bcpf\b|compte.?(personnel de )?formation|cheque.?energie|impots|gouv|antai|prime.?renov"
 )
-_BAIT = r"\baides?\b|allocation|\bprimes?\b|rembours|versement|mes-?droits|verif|securi|renouvel"
+_PHISHING_KEYWORDS = (
+    r"\baides?\b|allocation|\bprimes?\b|rembours|versement|mes-?droits|verif|securi|renouvel"
+)
 _SECRET = (
     r"(numeros?|coordonnees|informations|donnees|photo) de (votre |la )?carte( bancaire| bleue)|"
     r"(copie|recto|verso)[^.]{0,25}carte (bancaire|bleue)|"
@@ -70,7 +72,7 @@ def _score_links(text: str) -> int:
     domains = [domain for domain in found_domains if not _OFFICIAL_DOMAIN.search(domain)]
     if not domains:
         return 0
-    if any(re.search(f"{_AGENCY}|{_BAIT}", domain) for domain in domains):
+    if any(re.search(f"{_AGENCY}|{_PHISHING_KEYWORDS}", domain) for domain in domains):
         return UNOFFICIAL_LINK_WEIGHT + LOOKALIKE_DOMAIN_WEIGHT
     claims_to_be_agency = re.search(_AGENCY, text[:OPENING_LENGTH]) is not None
     return UNOFFICIAL_LINK_WEIGHT + IMPERSONATION_WEIGHT * claims_to_be_agency

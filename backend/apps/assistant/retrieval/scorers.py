@@ -83,9 +83,9 @@ class Bm25Scorer:
         lengths = counts.sum(axis=1, keepdims=True)
         length_factors = 1 + BM25_LENGTH_NORMALIZATION * (lengths / lengths.mean() - 1)
         label_counts = np.count_nonzero(counts, axis=0)
-        rarities = np.log1p((len(counts) - label_counts + 0.5) / (label_counts + 0.5))
+        idf_weights = np.log1p((len(counts) - label_counts + 0.5) / (label_counts + 0.5))
         saturated = counts * (BM25_SATURATION + 1) / (counts + BM25_SATURATION * length_factors)
-        self._weights = sparse.csr_matrix((rarities * saturated).T)
+        self._weights = sparse.csr_matrix((idf_weights * saturated).T)
 
     def score_terms(self, terms: Terms) -> Scores:
         """The square root of the length keeps long and short questions on one scale."""

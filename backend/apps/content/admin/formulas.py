@@ -110,46 +110,49 @@ def read_line(text: str) -> OutlineLine:
     return OutlineLine(indentation, key, (rest if key else text).strip())
 
 
-def take_parts(lines: deque[OutlineLine], parent: OutlineLine) -> list[Formula]:
+def consume_parts(lines: deque[OutlineLine], parent: OutlineLine) -> list[Formula]:
     """Consume what follows the heading `parent`: its own line, then the lines indented under it."""
     parts: list[Formula] = [parent.expression] if parent.expression else []
     while lines and lines[0].depth > parent.depth:
-        parts.append(take_formula(lines))
+        parts.append(consume_formula(lines))
     if not parts:
         raise ValidationError(f"Il manque un calcul après « {parent.heading} ».")
     return parts
 
 
-def take_branch(lines: deque[OutlineLine], key: str) -> Formula:
+def consume_branch(lines: deque[OutlineLine], key: str) -> Formula:
     if not lines or lines[0].key != key:
         raise ValidationError(f"Il manque une ligne « {HEADINGS[key]} : ».")
-    parts = take_parts(lines, lines.popleft())
+    parts = consume_parts(lines, lines.popleft())
     if len(parts) > 1:
         raise ValidationError(f"« {HEADINGS[key]} : » doit être suivi d’un seul calcul.")
     return parts[0]
 
 
-def take_formula(lines: deque[OutlineLine]) -> Formula:
+def consume_formula(lines: deque[OutlineLine]) -> Formula:
     key = lines[0].key
     if key is None:
         return lines.popleft().expression
     if key in MESSAGE_KEYS:
         return {key: lines.popleft().expression}
     if key in ("all", "any"):
-        return {key: take_parts(lines, lines.popleft())}
+        return {key: consume_parts(lines, lines.popleft())}
     if key in ("value", "ifUnknown"):
-        return {"value": take_branch(lines, "value"), "ifUnknown": take_branch(lines, "ifUnknown")}
+        return {
+            "value": consume_branch(lines, "value"),
+            "ifUnknown": consume_branch(lines, "ifUnknown"),
+        }
     cases: list[JsonObject] = []
     while not cases or (lines and lines[0].key == "when"):
-        cases.append({"when": take_branch(lines, "when"), "then": take_branch(lines, "then")})
-    return {"cases": cases, "otherwise": take_branch(lines, "otherwise")}
+        cases.append({"when": consume_branch(lines, "when"), "then": consume_branch(lines, "then")})
+    return {"cases": cases, "otherwise": consume_branch(lines, "otherwise")}
 
 
 def parse_formula(text: str) -> Formula:
     lines = deque(read_line(line) for line in text.splitlines() if line.strip())
     if len({line.depth for line in lines}) > MAX_DEPTH:
         raise ValidationError(f"Une formule a au plus {MAX_DEPTH} niveaux. Créez une autre règle.")
-    formula = take_formula(lines)
+    formula = consume_formula(lines)
     if lines:
         raise ValidationError(
             f"La ligne « {lines[0].expression or lines[0].heading} » est en trop. "

@@ -8,12 +8,18 @@ from apps.content.models import ContentItem, ContentRelease, ItemStatus
 from apps.content.services.locking import lock_content
 from apps.content.services.releases import (
     activate_release,
+    assign_next_version,
     check_release,
-    date_ruleset,
-    stamp_snapshot,
     store_release,
+    update_ruleset_date,
 )
-from apps.content.snapshots import ItemKey, JsonObject, apply_changes, compute_digest, index_items
+from apps.content.snapshots import (
+    ItemKey,
+    JsonObject,
+    apply_changes,
+    compute_json_digest,
+    index_items,
+)
 
 IMPORT_REASON = "Import des fichiers du dépôt"
 
@@ -27,7 +33,7 @@ class ImportPlan:
 
 
 def compute_file_digest(value: JsonObject | None) -> str:
-    return "" if value is None else compute_digest(value)
+    return "" if value is None else compute_json_digest(value)
 
 
 def plan_import(*, snapshot: JsonObject, overwrite: bool) -> ImportPlan:
@@ -103,7 +109,7 @@ def import_snapshot(*, snapshot: JsonObject, overwrite: bool) -> ContentRelease 
         candidate = apply_changes(base, plan.changes)
         if candidate == base:
             return None
-        candidate = stamp_snapshot(date_ruleset(candidate, base), previous)
+        candidate = assign_next_version(update_ruleset_date(candidate, base), previous)
     check_release(candidate)
     release = store_release(snapshot=candidate, author=None, reason=IMPORT_REASON)
     activate_release(release.id)

@@ -21,7 +21,7 @@ from apps.content.snapshots import (
     Section,
     apply_changes,
     compress_snapshot,
-    compute_digest,
+    compute_json_digest,
     encode_json,
     has_same_ruleset,
     index_items,
@@ -45,7 +45,7 @@ def build_candidate(base: JsonObject, items: list[ContentItem]) -> JsonObject:
 
 
 def compute_changes_digest(items: list[ContentItem]) -> str:
-    return compute_digest(sorted((item.pk, item.revision) for item in items))
+    return compute_json_digest(sorted((item.pk, item.revision) for item in items))
 
 
 def find_field_map_errors(templates: dict[str, JsonObject]) -> list[JsonObject]:
@@ -104,7 +104,7 @@ def generate_version() -> str:
     return f"{prefix}{max(numbers, default=0) + 1}"
 
 
-def stamp_snapshot(snapshot: JsonObject, previous: ContentRelease) -> JsonObject:
+def assign_next_version(snapshot: JsonObject, previous: ContentRelease) -> JsonObject:
     # The app keeps the release with the latest publishedAt, so it must increase strictly.
     published_at = max(timezone.now(), previous.published_at + timedelta(seconds=1))
     return snapshot | {
@@ -113,7 +113,7 @@ def stamp_snapshot(snapshot: JsonObject, previous: ContentRelease) -> JsonObject
     }
 
 
-def date_ruleset(snapshot: JsonObject, base: JsonObject) -> JsonObject:
+def update_ruleset_date(snapshot: JsonObject, base: JsonObject) -> JsonObject:
     """Set rulesetDate to today if the ruleset of `snapshot` differs from that of `base`."""
     if has_same_ruleset(snapshot, base):
         return snapshot
@@ -136,7 +136,9 @@ def publish_reviewed_items(*, author: User, reason: str, changes_digest: str) ->
 
     previous = get_latest_release()
     base = previous.load_snapshot()
-    snapshot = stamp_snapshot(date_ruleset(build_candidate(base, items), base), previous)
+    snapshot = assign_next_version(
+        update_ruleset_date(build_candidate(base, items), base), previous
+    )
     check_release(snapshot)
     release = store_release(snapshot=snapshot, author=author, reason=reason)
     reviewed_items.update(status=ItemStatus.PUBLISHED)
@@ -148,7 +150,7 @@ def restore_release(*, release: ContentRelease, author: User, reason: str) -> Co
     """Republish `release` under a new version; items that differ from it become drafts."""
     lock_content()
     previous = get_latest_release()
-    snapshot = stamp_snapshot(release.load_snapshot(), previous)
+    snapshot = assign_next_version(release.load_snapshot(), previous)
     restored_values = index_items(snapshot)
     if restored_values == index_items(previous.load_snapshot()):
         raise NothingToPublishError(f"release {release.version} equals the latest release")

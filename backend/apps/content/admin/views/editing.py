@@ -93,7 +93,7 @@ class AddItemView(BackOfficeView):
 
 
 class DraftView(ItemView):
-    def try_saving(self, data: JsonObject, log_message: str) -> bool:
+    def try_save_draft(self, data: JsonObject, log_message: str) -> bool:
         try:
             saved_item = save_draft(
                 item_id=self.item.pk, revision=self.revision, data=data, editor=self.editor
@@ -120,7 +120,7 @@ class EditItemView(DraftView):
             return self.render_forms(page_forms)
         if not page_forms.is_valid():
             messages.error(request, INVALID_FORM_MESSAGE)
-        elif self.try_saving(page_forms.build_value(), f"Modification : {self.page.title}."):
+        elif self.try_save_draft(page_forms.build_value(), f"Modification : {self.page.title}."):
             return redirect(get_item_url(self.item, "review"))
         return self.render_forms(page_forms)
 
@@ -163,7 +163,7 @@ class EditRuleView(DraftView):
             messages.error(request, INVALID_FORM_MESSAGE)
             return self.render_forms(rule_name, slug_form, form)
 
-        if self.try_saving(self.item.data | {"rules": rules}, f"Modification : règle {name}."):
+        if self.try_save_draft(self.item.data | {"rules": rules}, f"Modification : règle {name}."):
             return redirect(get_item_url(self.item, "review"))
         return self.render_forms(rule_name, slug_form, form)
 

@@ -33,14 +33,16 @@ class ReviewView(ItemView):
         if item.status != ItemStatus.PUBLISHED:
             base = get_latest_release().load_snapshot()
             # A draft often relies on its author's other drafts, such as a rule on a new parameter.
-            companions = ContentItem.objects.filter(
+            other_pending_items = ContentItem.objects.filter(
                 Q(status=ItemStatus.REVIEWED)
                 | Q(status=ItemStatus.DRAFT, edited_by=item.edited_by, edited_by__isnull=False)
             ).exclude(pk=item.pk)
             context |= {
                 "changes": [compare_item(item.key, base[item.section].get(item.slug), item.value)],
-                "companions": companions,
-                "preview": preview_release(base, build_candidate(base, [item, *companions])),
+                "other_pending_items": other_pending_items,
+                "preview": preview_release(
+                    base, build_candidate(base, [item, *other_pending_items])
+                ),
             }
         return self.render_tab("review", "content/review.html", context)
 

@@ -6,8 +6,8 @@
   {% else %}
     {% include "content/parts/changes.html" %}
     {% include "content/parts/preview.html" %}
-    {% if companions %}
-      <p class="hint">Ces vérifications incluent aussi : {{ companions|join:", " }}.</p>
+    {% if other_pending_items %}
+      <p class="hint">Ces vérifications incluent aussi : {{ other_pending_items|join:", " }}.</p>
     {% endif %}
   {% endif %}
   {% if sheet_preview %}
