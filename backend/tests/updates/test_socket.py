@@ -167,6 +167,15 @@ async def test_socket_asks_to_try_again_when_the_database_is_down(monkeypatch):
         assert await receive_close_code(socket) == 1013
 
 
+async def test_socket_on_an_unknown_path_is_refused():
+    socket = WebsocketCommunicator(application, "/unknown")
+
+    is_connected, _ = await socket.connect(TIMEOUT_SECONDS)
+    await socket.disconnect()
+
+    assert not is_connected
+
+
 def test_sign_in_succeeds_when_the_channel_layer_is_down(api_client, monkeypatch, caplog):
     monkeypatch.setattr(InMemoryChannelLayer, "group_send", AsyncMock(side_effect=RedisError))
 
