@@ -8,6 +8,8 @@ from apps.assistant.letters import ocr
 from apps.assistant.letters.photo import MAX_PHOTO_BYTES
 from tests.assistant.factories import DATA_DIRECTORY, RSA_QUESTION, build_upload, encode_image
 
+pytestmark = pytest.mark.usefixtures("clock")
+
 LETTER = (DATA_DIRECTORY / "caf_overpayment.jpg").read_bytes()
 EMPTY_DETAILS = {"sender": None, "amount": None, "deadline": None, "isSuspectedScam": False}
 

@@ -19,6 +19,8 @@ from tests.concurrency import run_concurrently
 from tests.content.factories import create_active_release
 from tests.entitlements.factories import EntitlementFactory, PurchaseFactory
 
+pytestmark = pytest.mark.usefixtures("clock")
+
 
 def test_answer_quotes_the_summary_and_the_matching_section(post_topic):
     response = post_topic(text=RSA_QUESTION)
