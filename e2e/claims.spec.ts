@@ -3,7 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { PDFDocument } from 'pdf-lib';
 
 import {
+  chooseOption,
   expect,
+  getField,
   getVisibleText,
   openApp,
   openTab,
@@ -14,13 +16,11 @@ import {
   writeSetting,
 } from './support/app';
 import {
-  chooseOption,
   createClaimStores,
   DEPOSIT_CLAIM,
   fillBankFeeForm,
   fillCddBonusForm,
   fillDepositForm,
-  getField,
   openSavedLetter,
 } from './support/claims';
 import { CONTACT, createProfileStores, TENANT } from './support/profiles';

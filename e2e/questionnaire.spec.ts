@@ -1,4 +1,5 @@
 import {
+  chooseOption,
   expect,
   getVisibleText,
   openApp,
@@ -10,7 +11,6 @@ import {
 import { createProfileStores, TENANT } from './support/profiles';
 import {
   answerQuestions,
-  choose,
   fillBirthDate,
   listTenantAnswers,
   openResults,
@@ -91,7 +91,7 @@ test('pitfall 6: a postcode that spans two zones asks for the commune', async ({
   await pressButton(page, /^Code postal/);
   await page.getByRole('textbox').fill('13330');
   await pressButton(page, 'Enregistrer');
-  await choose(page, 'La Barben');
+  await chooseOption(page, 'La Barben');
   await pressButton(page, 'Enregistrer');
 
   await expect(page.getByRole('button', { name: /^Commune La Barben/ })).toBeVisible();

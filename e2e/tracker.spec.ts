@@ -1,5 +1,7 @@
 import {
+  chooseOption,
   expect,
+  getField,
   getVisibleText,
   openApp,
   openTab,
@@ -8,13 +10,7 @@ import {
   readStore,
   test,
 } from './support/app';
-import {
-  buildDeadline,
-  buildProcedure,
-  chooseOption,
-  createProcedureStores,
-  getField,
-} from './support/claims';
+import { buildDeadline, buildProcedure, createProcedureStores } from './support/claims';
 import { createProfileStores, TENANT } from './support/profiles';
 
 const STORES = createProcedureStores(

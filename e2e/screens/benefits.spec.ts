@@ -1,7 +1,7 @@
-import { openApp, openTab, pressButton, test } from '../support/app';
+import { chooseOption, openApp, openTab, pressButton, test } from '../support/app';
 import { inspectScreen } from '../support/inspectScreen';
 import { CONTACT, createProfileStores, SINGLE_PARENT, TENANT } from '../support/profiles';
-import { answerQuestions, choose, listTenantAnswers, openResults } from '../support/questionnaire';
+import { answerQuestions, listTenantAnswers, openResults } from '../support/questionnaire';
 
 test('screens: onboarding and questionnaire', async ({ page }) => {
   const { birthDate, residence, partner, children, housing, rent, postcode, employment, income } =
@@ -16,7 +16,7 @@ test('screens: onboarding and questionnaire', async ({ page }) => {
   await inspectScreen(page, 'question-error');
 
   await answerQuestions(page, { birthDate, residence, partner });
-  await choose(page, 'Oui');
+  await chooseOption(page, 'Oui');
   await inspectScreen(page, 'question-children');
 
   await answerQuestions(page, { children, housing });

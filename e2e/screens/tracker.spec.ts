@@ -1,5 +1,5 @@
-import { openApp, openTab, pressButton, test } from '../support/app';
-import { buildDeadline, buildProcedure, createProcedureStores, getField } from '../support/claims';
+import { getField, openApp, openTab, pressButton, test } from '../support/app';
+import { buildDeadline, buildProcedure, createProcedureStores } from '../support/claims';
 import { inspectScreen } from '../support/inspectScreen';
 import { createProfileStores, TENANT } from '../support/profiles';
 

@@ -62,5 +62,9 @@ export const openTab = (page, name) => page.getByRole('tab', { name, exact: true
 
 export const pressButton = (scope, name) => scope.getByRole('button', { name }).click();
 
+export const chooseOption = (scope, name) => scope.getByRole('radio', { name }).first().click();
+
+export const getField = (scope, name) => scope.getByRole('textbox', { name });
+
 /** Screens under the current one stay in the page, so text is looked up among visible elements. */
 export const getVisibleText = (scope, text) => scope.getByText(text).filter({ visible: true });

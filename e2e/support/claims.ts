@@ -1,4 +1,4 @@
-import { getVisibleText, pressButton } from './app';
+import { chooseOption, getField, getVisibleText, pressButton } from './app';
 
 const CREATED_AT = '2027-01-04T09:00:00.000Z';
 const RECORD = { createdAt: CREATED_AT, updatedAt: CREATED_AT };
@@ -57,10 +57,6 @@ export const createClaimStores = (...claims) => ({ claims: { claims, drafts: {} 
 export const createProcedureStores = (procedures, deadlines = []) => ({
   procedures: { procedures, deadlines, checkedDocuments: {} },
 });
-
-export const getField = (scope, name) => scope.getByRole('textbox', { name });
-
-export const chooseOption = (scope, name) => scope.getByRole('radio', { name }).first().click();
 
 export const openMoneyOwed = async page => {
   const section = page.getByRole('heading', { name: 'Argent à récupérer' }).locator('..');

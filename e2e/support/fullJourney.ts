@@ -1,5 +1,5 @@
 import { buyPass, generateEmail, openAccount, signIn } from './account';
-import { getVisibleText, openApp, openTab, pressButton } from './app';
+import { getField, getVisibleText, openApp, openTab, pressButton } from './app';
 import {
   askQuestion,
   choosePhoto,
@@ -8,7 +8,7 @@ import {
   LETTER_PATH,
   waitForClassifier,
 } from './assistant';
-import { fillBankFeeForm, fillCddBonusForm, fillDepositForm, getField } from './claims';
+import { fillBankFeeForm, fillCddBonusForm, fillDepositForm } from './claims';
 import { comparePayment, describeNotice } from './followUp';
 import { captureSharedFile, pressFillButton } from './forms';
 import { answerQuestions, fillBirthDate, listTenantAnswers, openResults } from './questionnaire';

@@ -1,27 +1,25 @@
-import { pressButton } from './app';
-
-export const choose = (scope, name) => scope.getByRole('radio', { name }).first().click();
+import { chooseOption, getField, pressButton } from './app';
 
 export const fillBirthDate = async (page, day, month, year) => {
-  await page.getByRole('textbox', { name: 'Jour' }).fill(day);
-  await page.getByRole('textbox', { name: 'Mois' }).fill(month);
-  await page.getByRole('textbox', { name: 'Année' }).fill(year);
+  await getField(page, 'Jour').fill(day);
+  await getField(page, 'Mois').fill(month);
+  await getField(page, 'Année').fill(year);
 };
 
 /** One function per question screen of a single, employed tenant. */
 export const listTenantAnswers = page => ({
   birthDate: () => fillBirthDate(page, '14', '5', '1996'),
-  residence: () => choose(page, 'Nationalité française'),
-  partner: () => choose(page, 'Non'),
-  children: () => choose(page, 'Non'),
-  housing: () => choose(page, 'Locataire'),
+  residence: () => chooseOption(page, 'Nationalité française'),
+  partner: () => chooseOption(page, 'Non'),
+  children: () => chooseOption(page, 'Non'),
+  housing: () => chooseOption(page, 'Locataire'),
   rent: async () => {
-    await choose(page, 'Non');
-    await page.getByRole('textbox', { name: /loyer/ }).fill('550');
+    await chooseOption(page, 'Non');
+    await getField(page, /loyer/).fill('550');
   },
-  postcode: () => page.getByRole('textbox', { name: /code postal/ }).fill('69007'),
-  employment: () => choose(page, 'Salarié en CDI'),
-  income: () => page.getByRole('textbox', { name: /revenu net/ }).fill('1 100 €'),
+  postcode: () => getField(page, /code postal/).fill('69007'),
+  employment: () => chooseOption(page, 'Salarié en CDI'),
+  income: () => getField(page, /revenu net/).fill('1 100 €'),
   situations: () => page.getByRole('heading', { name: /situations/ }).waitFor(),
   receivedBenefits: () => page.getByRole('button', { name: 'Voir les autres aides' }).waitFor(),
 });
