@@ -1,21 +1,23 @@
 const NO_BREAK_SPACE = '\u00a0';
 
-const integerFormat = new Intl.NumberFormat('fr-FR', { maximumFractionDigits: 0 });
-const centFormat = new Intl.NumberFormat('fr-FR', {
-  minimumFractionDigits: 2,
-  maximumFractionDigits: 2,
-});
-const decimalFormat = new Intl.NumberFormat('fr-FR', { maximumFractionDigits: 4 });
+/** The first `Intl.NumberFormat` loads the locale data, so it waits until a number is shown. */
+const createFormatter = (options: Intl.NumberFormatOptions): ((value: number) => string) => {
+  let numberFormat: Intl.NumberFormat | undefined;
+  return value => (numberFormat ??= new Intl.NumberFormat('fr-FR', options)).format(value);
+};
 
-export const formatNumber = (value: number): string => decimalFormat.format(value);
+const formatInteger = createFormatter({ maximumFractionDigits: 0 });
+const formatWithCents = createFormatter({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
+
+export const formatNumber = createFormatter({ maximumFractionDigits: 4 });
 
 /** « 1 251 € »: an estimate. */
 export const formatWholeEuros = (euros: number): string =>
-  `${integerFormat.format(euros)}${NO_BREAK_SPACE}€`;
+  `${formatInteger(euros)}${NO_BREAK_SPACE}€`;
 
 /** « 920,00 € »: a debt, always with its cents. */
 export const formatExactEuros = (euros: number): string =>
-  `${centFormat.format(euros)}${NO_BREAK_SPACE}€`;
+  `${formatWithCents(euros)}${NO_BREAK_SPACE}€`;
 
 /** « 550 € » or « 651,69 € »: cents only when there are any. */
 export const formatEuros = (euros: number): string =>
