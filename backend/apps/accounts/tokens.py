@@ -16,13 +16,12 @@ def create_session_token(*, user: User) -> str:
 
 
 def authenticate_token(*, token: str) -> SessionToken:
-    session_token = (
-        SessionToken.objects.filter_valid()
-        .filter(token_digest=compute_digest(token), user__is_active=True)
-        .select_related("user")
-        .first()
-    )
-    if session_token is None:
+    tokens = SessionToken.objects.filter_valid().select_related("user")
+    try:
+        session_token = tokens.get(token_digest=compute_digest(token))
+    except SessionToken.DoesNotExist:
+        raise InvalidTokenError from None
+    if not session_token.user.is_active:
         raise InvalidTokenError
 
     session_token.record_use()

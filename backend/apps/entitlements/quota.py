@@ -22,6 +22,9 @@ STATUS_FIELDS = [
     "purchase__expires_at",
     "purchase__plan",
 ]
+# Resolving these joins costs more than running them, so it happens once. `filter` returns a copy.
+INSTALLATION_STATUS_ROWS = Installation.objects.values_list(*STATUS_FIELDS)
+USER_STATUS_ROWS = User.objects.values_list(*STATUS_FIELDS)
 
 
 @dataclass(frozen=True)
@@ -98,9 +101,9 @@ def _lock_entitlement(**owner: Installation | User) -> Entitlement:
 
 def _read_status(*, installation_digest: str, user: User | None) -> EntitlementStatus:
     # One query per owner, with a row per purchase: this runs at every launch of the app.
-    rows = [*Installation.objects.filter(id_digest=installation_digest).values_list(*STATUS_FIELDS)]
+    rows = [*INSTALLATION_STATUS_ROWS.filter(id_digest=installation_digest)]
     if user is not None:
-        rows += User.objects.filter(id=user.id).values_list(*STATUS_FIELDS)
+        rows += USER_STATUS_ROWS.filter(id=user.id)
 
     now, month_key = timezone.now(), get_current_month_key()
     counts = [count for row_month_key, count, _, _ in rows if row_month_key == month_key]
