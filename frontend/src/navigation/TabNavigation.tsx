@@ -1,5 +1,6 @@
 import {
   createBottomTabNavigator,
+  type BottomTabBarButtonProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon, { type IconName } from '../components/common/Icon';
+import Touchable from '../components/common/Touchable';
 import AssistantScreen from '../screens/assistant/AssistantScreen';
 import HomeScreen from '../screens/HomeScreen';
 import FileScreen from '../screens/profile/FileScreen';
@@ -18,6 +20,11 @@ import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const TAB_BAR_HEIGHT = 66;
+
+/** The default button shows no pressed state on iOS. */
+const renderTabButton = ({ href, ref, ...buttonProps }: BottomTabBarButtonProps) => (
+  <Touchable {...buttonProps} />
+);
 
 const TabNavigation = () => {
   const { t } = useTranslation();
@@ -42,6 +49,7 @@ const TabNavigation = () => {
         tabBarActiveTintColor: colors.link,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
+        tabBarButton: renderTabButton,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: {

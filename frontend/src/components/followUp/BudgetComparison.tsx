@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -92,4 +93,4 @@ const BudgetComparison = ({ before, after, onAsk }: Props) => {
   );
 };
 
-export default BudgetComparison;
+export default memo(BudgetComparison);

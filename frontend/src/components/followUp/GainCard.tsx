@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -60,4 +61,4 @@ const GainCard = ({ before, after, isChanged, onAsk }: Props) => {
   );
 };
 
-export default GainCard;
+export default memo(GainCard);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { computeGain, findUncertainty } from '../../domain/followUp/estimateBudget';
@@ -61,4 +62,4 @@ const WageCurveSection = ({ curve, current, target, onAsk }: Props) => {
   );
 };
 
-export default WageCurveSection;
+export default memo(WageCurveSection);

@@ -75,6 +75,9 @@ const ProcedureList = ({ summaries }: Props) => {
         keyExtractor={summary => summary.procedure.id}
         contentContainerStyle={[screenContentStyle, styles.list]}
         ListHeaderComponent={header}
+        initialNumToRender={2}
+        maxToRenderPerBatch={2}
+        windowSize={3}
         ListEmptyComponent={<EmptyState illustration="calendar" title={t(`empty.${segment}`)} />}
         renderItem={({ item }) => (
           <ProcedureCard
