@@ -12,7 +12,7 @@ import IconLine from '../common/IconLine';
 import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';
 import ValueRow from '../common/ValueRow';
-import AssumptionRow from './AssumptionRow';
+import AssumptionSection from './AssumptionSection';
 import BenefitNotes from './BenefitNotes';
 
 interface Props {
@@ -76,15 +76,11 @@ const BenefitExplanation = ({ code, onAsk }: Props) => {
           </RowGroup>
         </Section>
       )}
-      {assumptions.length > 0 && (
-        <Section title={t('detail.assumptions')} description={t('detail.assumptionsDescription')}>
-          <RowGroup>
-            {assumptions.map(({ field, text }) => (
-              <AssumptionRow key={text} text={text} onPress={() => onAsk([field])} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <AssumptionSection
+        assumptions={assumptions}
+        description={t('detail.assumptionsDescription')}
+        onAsk={onAsk}
+      />
       {notes.length > 0 && <BenefitNotes notes={notes} />}
     </>
   );

@@ -7,10 +7,9 @@ import { explainBenefit } from '../../domain/rules/explainBenefit';
 import { useToday } from '../../hooks/useToday';
 import { useRelease } from '../../stores/contentStore';
 import { useProfile } from '../../stores/profileStore';
-import AssumptionRow from '../benefits/AssumptionRow';
+import AssumptionSection from '../benefits/AssumptionSection';
 import Card from '../common/Card';
 import IconLine from '../common/IconLine';
-import RowGroup from '../common/RowGroup';
 import Section from '../common/Section';
 
 interface Props {
@@ -49,15 +48,11 @@ const PaymentCauses = ({ result: { code, status }, verdict, onAsk }: Props) => {
           ))}
         </Card>
       </Section>
-      {assumptions.length > 0 && (
-        <Section title={t('payment.assumptions')} description={t('payment.assumptionsHint')}>
-          <RowGroup>
-            {assumptions.map(({ field, text }) => (
-              <AssumptionRow key={text} text={text} onPress={() => onAsk([field])} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <AssumptionSection
+        assumptions={assumptions}
+        description={t('payment.assumptionsHint')}
+        onAsk={onAsk}
+      />
     </>
   );
 };
