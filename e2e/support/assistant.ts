@@ -4,7 +4,10 @@ import path from 'node:path';
 import { API_URL } from './addresses';
 import { openApp, openTab, pressButton } from './app';
 
-export const LETTER_PATH = path.resolve(__dirname, '../fixtures/caf_overpayment.jpg');
+export const LETTER_PATH = path.resolve(
+  __dirname,
+  '../../backend/tests/assistant/data/caf_overpayment.jpg'
+);
 export const DEPOSIT_QUESTION = 'Comment récupérer mon dépôt de garantie ?';
 export const VAGUE_QUESTION = 'aide pour mon enfant';
 export const UNRELATED_QUESTION = 'Quelle est la recette de la tarte aux pommes ?';

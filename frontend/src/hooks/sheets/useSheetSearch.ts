@@ -1,14 +1,15 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Release } from '../../domain/content/releaseSchema';
 import { buildSheetIndex, searchSheets, type SheetIndex } from '../../domain/sheets/searchSheets';
 import { useRelease } from '../../stores/contentStore';
 
 const MIN_QUERY_LENGTH = 2;
+/** After the screen transition, and usually before the first keystroke. */
+const INDEX_DELAY_MS = 600;
 
 const indexCache = new WeakMap<Release, SheetIndex>();
 
-/** Built on the first search of a release, which keeps it out of the screen transition. */
 const getSheetIndex = (release: Release): SheetIndex => {
   const index = indexCache.get(release) ?? buildSheetIndex(release);
   indexCache.set(release, index);
@@ -18,6 +19,11 @@ const getSheetIndex = (release: Release): SheetIndex => {
 /** Returns the matching sheet ids, or null while `query` is too short to search for. */
 export const useSheetSearch = (query: string): string[] | null => {
   const release = useRelease();
+
+  useEffect(() => {
+    const timer = setTimeout(() => getSheetIndex(release), INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [release]);
 
   return useMemo(
     () =>
