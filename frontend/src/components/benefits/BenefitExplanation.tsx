@@ -1,11 +1,7 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FieldName } from '../../domain/profile/registry';
-import { explainBenefit } from '../../domain/rules/explainBenefit';
-import { useToday } from '../../hooks/useToday';
-import { useRelease } from '../../stores/contentStore';
-import { useProfile } from '../../stores/profileStore';
+import { useBenefitExplanation } from '../../hooks/benefits/useBenefitExplanation';
 import Banner from '../common/Banner';
 import Card from '../common/Card';
 import IconLine from '../common/IconLine';
@@ -28,13 +24,7 @@ const CONDITION_ICONS = {
 
 const BenefitExplanation = ({ code, onAsk }: Props) => {
   const { t } = useTranslation('benefits');
-  const profile = useProfile();
-  const release = useRelease();
-  const today = useToday();
-  const explanation = useMemo(
-    () => explainBenefit(profile, release, today, code),
-    [profile, release, today, code]
-  );
+  const explanation = useBenefitExplanation(code);
   if (explanation === null) return null;
 
   const { result, conditions, steps, assumptions, outdatedParameters, notes } = explanation;

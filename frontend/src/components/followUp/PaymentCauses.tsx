@@ -1,12 +1,8 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FieldName } from '../../domain/profile/registry';
 import type { BenefitResult } from '../../domain/rules/evaluateBenefits';
-import { explainBenefit } from '../../domain/rules/explainBenefit';
-import { useToday } from '../../hooks/useToday';
-import { useRelease } from '../../stores/contentStore';
-import { useProfile } from '../../stores/profileStore';
+import { useBenefitExplanation } from '../../hooks/benefits/useBenefitExplanation';
 import AssumptionSection from '../benefits/AssumptionSection';
 import Card from '../common/Card';
 import IconLine from '../common/IconLine';
@@ -21,13 +17,7 @@ interface Props {
 /** Why a payment may differ from the estimate in `result`. */
 const PaymentCauses = ({ result: { code, status }, verdict, onAsk }: Props) => {
   const { t } = useTranslation('followUp');
-  const profile = useProfile();
-  const release = useRelease();
-  const today = useToday();
-  const explanation = useMemo(
-    () => explainBenefit(profile, release, today, code),
-    [profile, release, today, code]
-  );
+  const explanation = useBenefitExplanation(code);
   if (explanation === null) return null;
 
   const { conditions, assumptions, outdatedParameters } = explanation;
